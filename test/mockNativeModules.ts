@@ -1,0 +1,9 @@
+// The libraries' own Jest mocks, for component tests.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.requireActual('react-native-reanimated').setUpTests();
