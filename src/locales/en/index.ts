@@ -1,0 +1,66 @@
+// The English catalog, one file per area. Its shape is the type of every other catalog.
+import { account } from './account';
+import { actions } from './actions';
+import { alarms } from './alarms';
+import { billing } from './billing';
+import { canvas } from './canvas';
+import { certificates } from './certificates';
+import { connections } from './connections';
+import { designer } from './designer';
+import { ethernetIp } from './ethernetIp';
+import { examples } from './examples';
+import { faults } from './faults';
+import { logix } from './logix';
+import { modbus } from './modbus';
+import { opcUa } from './opcUa';
+import { panels } from './panels';
+import { pccc } from './pccc';
+import { projectFiles } from './projectFiles';
+import { projects } from './projects';
+import { run } from './run';
+import { runtime } from './runtime';
+import { s7 } from './s7';
+import { settings } from './settings';
+import { simulated } from './simulated';
+import { simulation } from './simulation';
+import { sync } from './sync';
+import { tagImport } from './tagImport';
+import { tags } from './tags';
+import { trends } from './trends';
+import { validation } from './validation';
+import { widgets } from './widgets';
+
+export const en = {
+  account,
+  actions,
+  alarms,
+  billing,
+  canvas,
+  certificates,
+  connections,
+  designer,
+  ethernetIp,
+  examples,
+  faults,
+  logix,
+  modbus,
+  opcUa,
+  panels,
+  pccc,
+  projectFiles,
+  projects,
+  run,
+  runtime,
+  s7,
+  settings,
+  simulated,
+  simulation,
+  sync,
+  tagImport,
+  tags,
+  trends,
+  validation,
+  widgets,
+};
+
+export type Catalog = typeof en;

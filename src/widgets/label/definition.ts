@@ -1,0 +1,4 @@
+// A static text.
+import { z } from 'zod';
+
+export const labelPropsSchema = z.object({ text: z.string().max(500).default('') });
