@@ -1,0 +1,61 @@
+import { FakeClock } from '../../test/FakeClock';
+import { createClosedError } from './ConnectionError';
+import { RequestQueue } from './RequestQueue';
+
+function createQueue() {
+  const clock = new FakeClock();
+  const onFailure = jest.fn();
+  const queue = new RequestQueue(clock, onFailure);
+  const sentIds = [];
+  const enqueue = (id, options = {}) =>
+    queue.enqueue({ send: () => (sentIds.push(id), id), ...options });
+  return { clock, onFailure, queue, sentIds, enqueue };
+}
+
+test('a release goes first, then writes in order, then reads', () => {
+  const { queue, sentIds, enqueue } = createQueue();
+  enqueue(1);
+  enqueue(2);
+  enqueue(3, { write: {} });
+  enqueue(4, { write: {} });
+  enqueue(5, { write: { isUrgent: true } });
+  [1, 5, 3, 4].forEach((id) => queue.resolve(id, null));
+  expect(sentIds).toEqual([1, 5, 3, 4, 2]);
+});
+
+test('a response with an unknown id is discarded', async () => {
+  const { queue, enqueue } = createQueue();
+  const response = enqueue(2);
+  queue.resolve(1, 111);
+  queue.resolve(2, 222);
+  await expect(response).resolves.toBe(222);
+});
+
+test('the timeout counts from the moment a request is sent', async () => {
+  const { clock, onFailure, queue, enqueue } = createQueue();
+  enqueue(1);
+  const outcome = enqueue(2).catch((error) => error.kind);
+  await clock.advance(4000);
+  queue.resolve(1, null);
+  await clock.advance(4999);
+  expect(onFailure).not.toHaveBeenCalled();
+  await clock.advance(1);
+  await expect(outcome).resolves.toBe('timeout');
+});
+
+test('a write that is blocked at its turn is never sent', async () => {
+  const { queue, sentIds, enqueue } = createQueue();
+  const reason = { key: 'faults.notConnected' };
+  enqueue(1);
+  const write = enqueue(2, { write: { getBlockReason: () => reason } });
+  queue.resolve(1, null);
+  await expect(write).rejects.toMatchObject({ reason });
+  expect(sentIds).toEqual([1]);
+});
+
+test('a closed queue refuses later requests', async () => {
+  const { queue, sentIds, enqueue } = createQueue();
+  queue.rejectAll(createClosedError());
+  await expect(enqueue(1)).rejects.toMatchObject({ kind: 'transport' });
+  expect(sentIds).toEqual([]);
+});

@@ -1,0 +1,96 @@
+// Values to and from bytes, for every protocol.
+import { fitsDataType, NUMERIC_TYPES, type NumericDataType } from '../../domain/dataType';
+import { createProtocolError } from '../ConnectionError';
+
+export type Endianness = 'big' | 'little';
+
+function narrowBigInt(value: bigint): number | bigint {
+  const approximation = Number(value);
+  return Number.isSafeInteger(approximation) ? approximation : value;
+}
+
+export function getNumber(
+  view: DataView,
+  offset: number,
+  dataType: NumericDataType,
+  isLittleEndian: boolean,
+): number | bigint {
+  switch (dataType) {
+    case 'Int8':
+      return view.getInt8(offset);
+    case 'UInt8':
+      return view.getUint8(offset);
+    case 'Int16':
+      return view.getInt16(offset, isLittleEndian);
+    case 'UInt16':
+      return view.getUint16(offset, isLittleEndian);
+    case 'Int32':
+      return view.getInt32(offset, isLittleEndian);
+    case 'UInt32':
+      return view.getUint32(offset, isLittleEndian);
+    case 'Int64':
+      return narrowBigInt(view.getBigInt64(offset, isLittleEndian));
+    case 'UInt64':
+      return narrowBigInt(view.getBigUint64(offset, isLittleEndian));
+    case 'Float32':
+      return view.getFloat32(offset, isLittleEndian);
+    case 'Float64':
+      return view.getFloat64(offset, isLittleEndian);
+  }
+}
+
+export function decodeNumber(
+  bytes: Uint8Array,
+  offset: number,
+  dataType: NumericDataType,
+  endianness: Endianness,
+): number | bigint {
+  if (offset < 0 || offset + NUMERIC_TYPES[dataType].byteCount > bytes.length) {
+    throw createProtocolError(`${dataType} at offset ${offset} exceeds length ${bytes.length}`);
+  }
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return getNumber(view, offset, dataType, endianness === 'little');
+}
+
+/** Throws rather than wraps: a driver checks fitsDataType first and refuses the write. */
+export function encodeNumber(
+  value: number,
+  dataType: NumericDataType,
+  endianness: Endianness,
+): Uint8Array {
+  if (!fitsDataType(value, dataType)) throw new RangeError(`value ${value} exceeds ${dataType}`);
+  const { byteCount, isInteger } = NUMERIC_TYPES[dataType];
+  const bytes = new Uint8Array(8);
+  const view = new DataView(bytes.buffer);
+  // In little-endian order, a narrower integer is a prefix of the 64-bit one.
+  if (isInteger) view.setBigInt64(0, BigInt(value), true);
+  else if (dataType === 'Float32') view.setFloat32(0, value, true);
+  else view.setFloat64(0, value, true);
+  const valueBytes = bytes.slice(0, byteCount);
+  return endianness === 'little' ? valueBytes : valueBytes.reverse();
+}
+
+/** Reads bit bitIndex of bytes, counting from the least significant bit of the first byte. */
+export function getBit(bytes: Uint8Array, bitIndex: number): boolean {
+  const byte = bytes[bitIndex >> 3];
+  if (byte === undefined) {
+    throw createProtocolError(`bitIndex ${bitIndex} exceeds length ${bytes.length}`);
+  }
+  return (byte & (1 << (bitIndex & 7))) !== 0;
+}
+
+/** PLC strings hold one byte per character. */
+export function decodeLatin1(bytes: Uint8Array): string {
+  return String.fromCharCode(...bytes);
+}
+
+/** Returns null if text has a character that one byte cannot hold. */
+export function encodeLatin1(text: string): Uint8Array | null {
+  const codes = text.split('').map((character) => character.charCodeAt(0));
+  return codes.every((code) => code <= 0xff) ? Uint8Array.from(codes) : null;
+}
+
+/** Swaps the two bytes of each 16-bit word, in a copy. */
+export function swapBytePairs(bytes: Uint8Array): Uint8Array {
+  return bytes.map((_, index) => bytes[index ^ 1] ?? 0);
+}
