@@ -1,0 +1,1 @@
+"""Backup, version history and sharing for Tagdeck projects."""

@@ -1,0 +1,1 @@
+"""Users, passwords, emailed codes and signed-in devices."""

@@ -1,0 +1,1 @@
+"""Settings, connections and API conventions that every domain package uses."""

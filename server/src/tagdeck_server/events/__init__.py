@@ -1,0 +1,1 @@
+"""Live updates over WebSockets, carried between processes by Redis."""

@@ -1,0 +1,1 @@
+"""Images, stored once per SHA-256 hash."""

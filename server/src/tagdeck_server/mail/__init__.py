@@ -1,0 +1,1 @@
+"""Outgoing mail: queued by the API, composed and sent by the worker."""

@@ -1,0 +1,1 @@
+"""Project members and invitations."""
