@@ -2,8 +2,14 @@
 import { z } from 'zod';
 import { createIntegerSchema } from '../fieldSchemas';
 import { createRuleError } from '../message';
+import { parseCipPath } from './cipPath';
 
-const cipPathSchema = z.string(createRuleError('validation.cipPath')).trim().max(200).default('');
+const cipPathSchema = z
+  .string(createRuleError('validation.cipPath'))
+  .trim()
+  .max(200)
+  .refine((text) => parseCipPath(text) !== null, createRuleError('validation.cipPath'))
+  .default('');
 
 export const logixParamsSchema = z.object({
   slot: createIntegerSchema(0, 255, 'validation.slot').default(0),

@@ -1,1 +1,42 @@
-export const pccc = {};
+// PCCC addresses and processor statuses.
+export const pccc = {
+  bitTooHigh: 'Bit number 0–{{maxBitIndex}}',
+  copyIo: 'Copy this I/O to an N or B file in the PLC.',
+  invalidAddress: 'Enter a file and element, such as N7:0, B3:1/4, F8:2 or T4:0.ACC',
+  ioReadOnly: 'Inputs and outputs are read-only. Write to an N or B file and copy it in the PLC.',
+  longBitReadOnly: 'A bit of an L file cannot be written. Use a bit of an N or B file.',
+  meaning: {
+    bit: 'Bit {{bitIndex}} of element {{element}} in file {{file}}',
+    element: 'Element {{element}} of file {{file}}',
+    inputBit: 'Input bit {{bitIndex}} of word {{word}} in slot {{element}}',
+    inputWord: 'Input word {{word}} in slot {{element}}',
+    member: '{{member}} of element {{element}} in file {{file}}',
+    outputBit: 'Output bit {{bitIndex}} of word {{word}} in slot {{element}}',
+    outputWord: 'Output word {{word}} in slot {{element}}',
+  },
+  memberNeeded: 'Add one of these after a dot: {{members}}',
+  negativeValue: 'A negative value here would fault the processor.',
+  numberTooHigh: 'File number 0–999, element 0–65535',
+  status: {
+    accessDenied: 'Access denied. Check the data file’s protection.',
+    addressMissing: 'This address doesn’t exist.',
+    addressProtected: 'The address is wrong or protected.',
+    addressRefused:
+      'The PLC refused the address. Check that the file exists, has this type and is long enough.',
+    busy: 'The processor is busy.',
+    cannotExecute: 'The PLC can’t carry out this command.',
+    downloading: 'A program download is in progress.',
+    pastEnd: 'The address is past the end of the file, or the request is too large.',
+    processorFault: 'The processor has a fault.',
+    processorMissing: 'The processor behind the bridge is missing or switched off.',
+    programMode: 'The processor is in Program mode.',
+    protection: 'The PLC’s protection settings block this command.',
+    unknown: 'The PLC refused the request with PCCC status {{code}}.',
+    wrongFileType: 'The file has a different data type.',
+  },
+  stringLengthInvalid: 'The string’s length is over 82. Check the logic that fills it.',
+  useLogix:
+    'This device has no data files. For ControlLogix, CompactLogix or Micro800, choose the Logix protocol.',
+  wrongDataType: 'This address has the data type {{dataType}}.',
+  wrongReplySize: 'The PLC sent the wrong amount of data. Check the length of the file.',
+};
