@@ -1,4 +1,6 @@
 // Queues all access to one SQLite file, so that no statement joins another caller's transaction.
+import { createTaskQueue } from '../domain/createTaskQueue';
+
 export type SqlValue = string | number | null;
 
 export interface SqlConnection {
@@ -9,7 +11,7 @@ export interface SqlConnection {
 }
 
 export class Database {
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = createTaskQueue();
 
   constructor(private readonly connection: SqlConnection) {}
 
@@ -49,11 +51,5 @@ export class Database {
       for (const sql of migrations.slice(version)) await connection.execute(sql);
       await connection.execute(`PRAGMA user_version = ${migrations.length}`);
     });
-  }
-
-  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.lastTask.then(task);
-    this.lastTask = Promise.allSettled([result]);
-    return result;
   }
 }

@@ -2,6 +2,7 @@
 import { account } from './account';
 import { actions } from './actions';
 import { alarms } from './alarms';
+import { app } from './app';
 import { billing } from './billing';
 import { canvas } from './canvas';
 import { certificates } from './certificates';
@@ -34,6 +35,7 @@ export const en = {
   account,
   actions,
   alarms,
+  app,
   billing,
   canvas,
   certificates,

@@ -1,0 +1,42 @@
+// A sheet of actions. It closes before the chosen one runs.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Sheet } from './Sheet';
+
+export interface MenuItem extends Omit<ListRowProps, 'onPress'> {
+  onPress(): void;
+}
+
+interface MenuSheetProps {
+  title: string;
+  subtitle?: string;
+  /** False leaves an item out. */
+  items: readonly (MenuItem | false)[];
+  onClose(): void;
+}
+
+export function MenuSheet({ title, subtitle, items, onClose }: MenuSheetProps): ReactElement {
+  return (
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+      <View>
+        {items.map(
+          (item, index) =>
+            item && (
+              <ListRow
+                key={index}
+                {...item}
+                style={styles.row}
+                onPress={() => {
+                  onClose();
+                  item.onPress();
+                }}
+              />
+            ),
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: 0 } });

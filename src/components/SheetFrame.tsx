@@ -1,0 +1,138 @@
+// The backdrop, handle, heading and motion of a Sheet.
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useBackButton } from '../hooks/useBackButton';
+import { radius, spacing } from '../theme/tokens';
+import { createThemedStyles } from '../theme/useTheme';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import type { Tone } from './tone';
+
+const DISMISS_DISTANCE = 90;
+const DISMISS_VELOCITY = 900;
+const ENTER_DISTANCE = 160;
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** Called for the backdrop, a drag down and Android's back button. */
+  onClose(): void;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself, such as a list: the sheet is tall and adds no padding. */
+  isList?: boolean;
+  children?: ReactNode;
+}
+
+export function SheetFrame(props: SheetProps): ReactElement {
+  const { title, subtitle, icon, iconTone, onClose, footer, isList, children } = props;
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const progress = useSharedValue(0);
+  const dragOffset = useSharedValue(0);
+  const styles = useStyles();
+
+  useBackButton(onClose);
+  useEffect(() => progress.set(withTiming(1, { duration: 180 })), [progress]);
+
+  const dragGesture = Gesture.Pan()
+    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      const isDismissed =
+        event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY;
+      if (isDismissed) scheduleOnRN(onClose);
+      dragOffset.set(withTiming(0, { duration: isDismissed ? 600 : 150 }));
+    });
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const sheetStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, progress.get() * 3),
+    paddingBottom: Math.max(bottom, -keyboardOffset.get()),
+    transform: [{ translateY: dragOffset.get() + (1 - progress.get()) * ENTER_DISTANCE }],
+  }));
+
+  return (
+    <View aria-modal style={[styles.container, { paddingTop: top + spacing.xl }]}>
+      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+        <Pressable
+          role="button"
+          aria-label={t('actions.dismiss')}
+          onPress={() => onClose()}
+          style={styles.backdrop}
+        />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, isList && styles.tall, sheetStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <View style={styles.handle} />
+            <View style={styles.heading}>
+              {icon && <IconTile name={icon} tone={iconTone} />}
+              <View style={styles.fill}>
+                <AppText role="heading" variant="sheetTitle" numberOfLines={3}>
+                  {title}
+                </AppText>
+                {subtitle ? (
+                  <AppText variant="caption" color="secondaryText">
+                    {subtitle}
+                  </AppText>
+                ) : null}
+              </View>
+            </View>
+          </View>
+        </GestureDetector>
+        {isList ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.content}>{footer}</View>}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
+  backdrop: { flex: 1, backgroundColor: 'rgba(15, 23, 42, 0.55)' },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  tall: { height: 720 },
+  fill: { flex: 1 },
+  header: {
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    gap: spacing.md,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.fieldBorder,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: spacing.md },
+}));
