@@ -1,0 +1,4 @@
+// A pump symbol.
+import { defineEquipment } from '../equipmentDefinition';
+
+export const pumpDefinition = defineEquipment('pump', 'play-circle');

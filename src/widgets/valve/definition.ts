@@ -1,0 +1,4 @@
+// A valve symbol.
+import { defineEquipment } from '../equipmentDefinition';
+
+export const valveDefinition = defineEquipment('valve', 'plumbing');
