@@ -33,6 +33,7 @@ export function DotGrid({ viewport, screenRect, color }: DotGridProps): ReactEle
       <Path
         d={rows.join('')}
         stroke={color}
+        strokeOpacity={0.55}
         strokeWidth={1.6}
         strokeLinecap="round"
         strokeDasharray={[0.1, dotDistance - 0.1]}

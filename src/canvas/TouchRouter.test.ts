@@ -9,17 +9,14 @@ function createTouch(x: number) {
 function createRouter(sessionFields: Partial<TouchSession> = {}) {
   const clock = new FakeClock();
   const events: string[] = [];
-  const router = new TouchRouter({
-    clock,
-    onViewportGesture: () => events.push('viewport'),
-    startSession: () => ({
-      onLongPress: () => events.push('longPress'),
-      onMove: () => events.push('move'),
-      onUp: () => events.push('up'),
-      onCancel: () => events.push('cancel'),
-      ...sessionFields,
-    }),
-  });
+  const router = new TouchRouter(clock, () => events.push('viewport'));
+  router.setTouchHandler(() => ({
+    onLongPress: () => events.push('longPress'),
+    onMove: () => events.push('move'),
+    onUp: () => events.push('up'),
+    onCancel: () => events.push('cancel'),
+    ...sessionFields,
+  }));
   router.handleDown(1, 0, createTouch(0));
   return { clock, events, router };
 }

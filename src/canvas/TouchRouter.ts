@@ -14,20 +14,22 @@ interface Finger {
   cancelLongPress(): void;
 }
 
-export interface TouchRouterOptions {
-  clock: Clock;
-  startSession: CanvasTouchHandler;
-  /** From now until the last finger lifts, the fingers move the viewport. */
-  onViewportGesture(sequenceId: number): void;
-}
-
 export class TouchRouter {
   private readonly fingers = new Map<number, Finger>();
   private sequenceId = 0;
   /** The rest of this sequence starts no session. */
   private isSequenceClosed = false;
+  private startSession: CanvasTouchHandler = () => null;
 
-  constructor(private readonly options: TouchRouterOptions) {}
+  /** After onViewportGesture, the fingers move the viewport until the last one lifts. */
+  constructor(
+    private readonly clock: Clock,
+    private readonly onViewportGesture: (sequenceId: number) => void,
+  ) {}
+
+  setTouchHandler(handler: CanvasTouchHandler): void {
+    this.startSession = handler;
+  }
 
   /** A sequence lasts from the first finger down to the last finger up. */
   handleDown(sequenceId: number, fingerId: number, touch: CanvasTouch): void {
@@ -41,14 +43,12 @@ export class TouchRouter {
       this.startViewportGesture();
       return;
     }
-    const session = this.options.startSession(touch);
+    const session = this.startSession(touch);
     this.fingers.set(fingerId, {
       session,
       startPoint: touch.screenPoint,
       isDragging: false,
-      cancelLongPress: this.options.clock.setTimer(LONG_PRESS_MS, () =>
-        session?.onLongPress?.(touch),
-      ),
+      cancelLongPress: this.clock.setTimer(LONG_PRESS_MS, () => session?.onLongPress?.(touch)),
     });
     if (otherFingers.length > 0 && !session?.allowsOtherFingers) this.startViewportGesture();
   }
@@ -87,7 +87,7 @@ export class TouchRouter {
 
   private startViewportGesture(): void {
     this.cancelSessions();
-    this.options.onViewportGesture(this.sequenceId);
+    this.onViewportGesture(this.sequenceId);
   }
 }
 

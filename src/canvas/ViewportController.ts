@@ -17,7 +17,7 @@ export const INITIAL_VIEWPORT: Viewport = { x: 0, y: 0, zoom: 1 };
 
 export class ViewportController {
   private readonly committedViewport = createObservable(INITIAL_VIEWPORT);
-  private readonly measuredSize = createObservable<Size>({ w: 0, h: 0 });
+  private readonly measuredFrame = createObservable<Rect>({ x: 0, y: 0, w: 0, h: 0 });
   private panelSize: Size = { w: 1, h: 1 };
   private fitInsets: Insets = {};
   /** True until the user moves the panel; only then does a rotation fit it again. */
@@ -25,7 +25,9 @@ export class ViewportController {
 
   /** What widgets and overlays are drawn at. It changes when a pinch or pan ends, not during it. */
   readonly viewport: Observable<Viewport> = this.committedViewport;
-  readonly canvasSize: Observable<Size> = this.measuredSize;
+  readonly canvasSize: Observable<Size> = this.measuredFrame;
+  /** x is the width of the pane at the canvas's left. */
+  readonly canvasFrame: Observable<Rect> = this.measuredFrame;
 
   /** liveViewport follows the fingers on the UI thread. */
   constructor(readonly liveViewport: Pick<SharedValue<Viewport>, 'get' | 'set'>) {}
@@ -82,13 +84,18 @@ export class ViewportController {
     this.panelSize = panelSize;
   }
 
-  /** A toolbar or pane that comes or goes leaves the viewport alone; a rotation does not. */
-  setCanvasSize(canvasSize: Size, hasWindowChanged: boolean): void {
-    const previousSize = this.canvasSize.get();
+  /** A toolbar or pane that comes or goes leaves the panel where it is; a rotation does not. */
+  setCanvasFrame(frame: Rect, hasWindowChanged: boolean): void {
+    const previousFrame = this.canvasFrame.get();
     const { isFitted } = this;
-    this.measuredSize.set(canvasSize);
-    if (previousSize.w === 0 || (hasWindowChanged && isFitted)) this.fitPanel();
-    else if (!hasWindowChanged) this.setViewport(this.viewport.get());
-    else this.panBy((canvasSize.w - previousSize.w) / 2, (canvasSize.h - previousSize.h) / 2);
+    this.measuredFrame.set(frame);
+    if (previousFrame.w === 0 || (hasWindowChanged && isFitted)) {
+      this.fitPanel();
+    } else if (hasWindowChanged) {
+      this.panBy((frame.w - previousFrame.w) / 2, (frame.h - previousFrame.h) / 2);
+    } else {
+      this.panBy(previousFrame.x - frame.x, 0);
+      this.isFitted = isFitted;
+    }
   }
 }

@@ -1,0 +1,100 @@
+// The zoomable surface on which a panel is both designed and run.
+import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import { Dimensions, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Clock } from '../domain/clock';
+import { useObservable } from '../hooks/useObservable';
+import { spacing } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { WidgetDataContext } from '../widgets/WidgetDataContext';
+import type { WidgetDataSource } from '../widgets/WidgetDataSource';
+import type { CanvasTouchHandler } from './canvasTouch';
+import { PanelLayers, type PanelLayersProps } from './PanelLayers';
+import { TouchRouter } from './TouchRouter';
+import { useCanvasGesture } from './useCanvasGesture';
+import { ZoomPill } from './ZoomPill';
+
+const PAGE_MARGIN = spacing.md;
+
+export interface PanelCanvasProps extends PanelLayersProps {
+  clock: Clock;
+  dataSource: WidgetDataSource;
+  onTouchStart: CanvasTouchHandler;
+  /** False while another screen or app is in front, which cancels the touches in progress. */
+  isInForeground: boolean;
+}
+
+export function PanelCanvas(props: PanelCanvasProps): ReactElement {
+  const { clock, dataSource, onTouchStart, isInForeground, ...layerProps } = props;
+  const { panel, controller, isEditing } = layerProps;
+  const { colors } = useTheme();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const canvasSize = useObservable(controller.canvasSize);
+  const panelSize = useMemo(
+    () => ({ w: panel.width, h: panel.height }),
+    [panel.width, panel.height],
+  );
+  const measuredWindowWidth = useRef<number | null>(null);
+  const viewportSequenceId = useSharedValue(-1);
+  const router = useMemo(
+    () => new TouchRouter(clock, (sequenceId) => viewportSequenceId.set(sequenceId)),
+    [clock, viewportSequenceId],
+  );
+  const gesture = useCanvasGesture({
+    controller,
+    router,
+    viewportSequenceId,
+    panelSize,
+    canvasSize,
+  });
+
+  useLayoutEffect(() => router.setTouchHandler(onTouchStart), [router, onTouchStart]);
+  useLayoutEffect(
+    () => () => router.cancelSessions(),
+    [router, panel.id, isEditing, isInForeground],
+  );
+  useLayoutEffect(() => {
+    const margin = PAGE_MARGIN;
+    controller.setFitInsets(
+      isEditing
+        ? { top: margin, right: margin, bottom: margin, left: margin }
+        : { left, right, bottom },
+    );
+  }, [controller, isEditing, left, right, bottom]);
+  useLayoutEffect(() => {
+    controller.setPanelSize(panelSize);
+    if (controller.canvasSize.get().w > 0) controller.fitPanel();
+  }, [controller, panel.id, panelSize]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A covered screen can be laid out with no size.
+    if (layout.width === 0 || layout.height === 0) return;
+    const windowWidth = Dimensions.get('window').width;
+    const frame = { x: layout.x, y: layout.y, w: layout.width, h: layout.height };
+    controller.setCanvasFrame(frame, windowWidth !== measuredWindowWidth.current);
+    measuredWindowWidth.current = windowWidth;
+  }
+
+  return (
+    <View
+      testID="panel-canvas"
+      onLayout={handleLayout}
+      style={[styles.canvas, { backgroundColor: isEditing ? colors.canvas : panel.background }]}
+    >
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.canvas}>
+          <WidgetDataContext value={dataSource}>
+            {canvasSize.w > 0 && <PanelLayers {...layerProps} />}
+          </WidgetDataContext>
+        </View>
+      </GestureDetector>
+      {canvasSize.w > 0 && (
+        <ZoomPill controller={controller} clock={clock} isHiddenWhenIdle={!isEditing} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ canvas: { flex: 1, overflow: 'hidden' } });
