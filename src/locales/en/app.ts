@@ -15,6 +15,7 @@ export const app = {
     text: 'Its storage could not be opened. Free some space, or update the app if a newer version was installed before.',
   },
   unreadableImage: 'This image cannot be read. Choose a PNG or JPEG file.',
+  tabs: { Projects: 'Projects', Examples: 'Examples', Settings: 'Settings' },
   unexpectedError:
     'That did not work, and nothing was changed. Check the free storage and try again.',
 };

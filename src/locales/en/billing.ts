@@ -1,1 +1,42 @@
-export const billing = {};
+export const billing = {
+  title: 'Tagdeck Pro',
+  tiers: { Free: 'Free', Pro: 'Pro' },
+  headline: 'Every controller, and no limits',
+  limits: {
+    projects: 'Free holds {{projectCount}} projects. Get Pro for more, or delete one.',
+    panels: 'Free holds {{panelCount}} panels in a project. Get Pro for more.',
+    protocol: 'New OPC UA, S7, Logix and PCCC connections need Pro. You can test them for free.',
+    trendHistory: 'Free shows the last 1,000 samples of a run. Pro keeps the history.',
+  },
+  features: {
+    projects: 'Projects',
+    panels: 'Panels in a project',
+    freeProtocols: 'Modbus TCP and Simulated',
+    proProtocols: 'OPC UA, S7, Logix and PCCC',
+    trendHistory: 'Trend history and export',
+    alarms: 'Alarms, backup and sharing',
+  },
+  unlimited: 'Unlimited',
+  included: 'Included',
+  notIncluded: 'Not included',
+  periods: { month: 'Monthly', year: 'Yearly', lifetime: 'Once, for good' },
+  terms:
+    'A subscription renews until you cancel it in your store account. If Pro ends, everything you made still opens, edits and runs.',
+  buy: 'Get Pro for {{price}}',
+  restore: 'Restore purchase',
+  active: 'Pro is active',
+  activeUntil: 'It renews or ends on {{date}}. Manage it in your store account.',
+  activeForever: 'It does not expire. Thank you.',
+  expired: 'Pro ended on {{date}}. Everything you made still opens, edits and runs.',
+  results: {
+    purchased: 'Pro is active. Thank you.',
+    pending: 'The store is waiting for approval or payment. Pro turns on when that is done.',
+    cancelled: 'Purchase cancelled. You were not charged.',
+    nothingToRestore: 'This store account has no active Pro purchase.',
+  },
+  errors: {
+    offline: 'The store cannot be reached. Connect to the internet and try again.',
+    unavailable: 'The store is not available in this copy of Tagdeck.',
+    failed: 'The store could not complete this. Check your store account and try again.',
+  },
+};

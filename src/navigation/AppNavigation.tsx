@@ -1,0 +1,48 @@
+// The theme, the navigation container, and what is shown above every screen.
+import { OverlayProvider } from '@gluestack-ui/core/overlay/aria';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { ConfirmationHost } from '../components/ConfirmationHost';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { SaveFailureBanner } from '../components/SaveFailureBanner';
+import { ToastHost } from '../components/ToastHost';
+import { useAppServices } from '../hooks/useAppServices';
+import { useSetting } from '../hooks/useSetting';
+import { UpgradeHost } from '../screens/upgrade/UpgradeHost';
+import { darkColors, lightColors } from '../theme/tokens';
+import { darkTheme, lightTheme, ThemeContext } from '../theme/useTheme';
+import { RootStack } from './RootStack';
+
+const NAVIGATION_THEMES = {
+  light: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: lightColors.background },
+  },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: darkColors.background } },
+};
+
+export function AppNavigation(): ReactElement {
+  const { projects } = useAppServices();
+  const systemScheme = useColorScheme();
+  const themeSetting = useSetting('theme');
+  const isDark = (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark';
+  return (
+    <ThemeContext value={isDark ? darkTheme : lightTheme}>
+      <ErrorBoundary>
+        <NavigationContainer
+          theme={NAVIGATION_THEMES[isDark ? 'dark' : 'light']}
+          onStateChange={() => void projects.flush()}
+        >
+          <OverlayProvider>
+            <RootStack />
+            <SaveFailureBanner />
+            <ConfirmationHost />
+            <UpgradeHost />
+          </OverlayProvider>
+          <ToastHost />
+        </NavigationContainer>
+      </ErrorBoundary>
+    </ThemeContext>
+  );
+}

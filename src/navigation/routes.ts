@@ -1,0 +1,33 @@
+// Every route and its parameters.
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type ProjectSection = 'panels' | 'connections' | 'tags';
+
+export type TabRoutes = {
+  Projects: undefined;
+  Examples: undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** connectionId: the connection whose tags the tags section shows. */
+  Project: { projectId: string; section?: ProjectSection; connectionId?: string };
+  /** Without panelId, the start panel. */
+  Panel: { projectId: string; panelId?: string; mode: 'design' | 'run' };
+  /** Without connectionId, a new connection. */
+  ConnectionForm: { projectId: string; connectionId?: string };
+  /** Without tagId, a new tag. */
+  TagForm: { projectId: string; connectionId: string; tagId?: string };
+  BrowseTags: { projectId: string; connectionId: string };
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into useNavigation's type
+    interface RootParamList extends RootRoutes {}
+  }
+}

@@ -1,0 +1,36 @@
+// What an entry point hands to App.
+import type { Clock } from '../domain/clock';
+import type { CreateId } from '../domain/fieldSchemas';
+import type { Observable } from '../domain/observable';
+import type { TcpTransport } from '../drivers/transport';
+import type { SqlConnection } from '../storage/Database';
+import type { Billing } from './billing/billing';
+import type {
+  FileExchange,
+  FileStore,
+  Haptics,
+  ImagePicker,
+  SecretStore,
+  SettingsStorage,
+} from './devicePorts';
+import type { CalculateSha256 } from './ImageLibrary';
+
+export interface AppDependencies {
+  appVersion: string;
+  clock: Clock;
+  createId: CreateId;
+  calculateSha256: CalculateSha256;
+  getPreferredLanguages(): (string | null)[];
+  createTransport(getIsWifiOnly: () => boolean): TcpTransport;
+  openDatabase(fileName: string): Promise<SqlConnection>;
+  settingsStorage: SettingsStorage;
+  secrets: SecretStore;
+  imageFiles: FileStore;
+  imagePicker: ImagePicker;
+  fileExchange: FileExchange;
+  haptics: Haptics;
+  billing: Billing;
+  isOnline: Observable<boolean>;
+  /** Whether the app is in the foreground. */
+  isActive: Observable<boolean>;
+}
