@@ -52,8 +52,8 @@ export function SettingsScreen(): ReactElement {
             label={t('settings.theme')}
             options={[
               systemOption,
-              { value: 'light', label: t('settings.themes.light') },
-              { value: 'dark', label: t('settings.themes.dark') },
+              { value: 'light' as const, label: t('settings.themes.light') },
+              { value: 'dark' as const, label: t('settings.themes.dark') },
             ]}
             value={values.theme}
             onChange={(theme) => settings.update({ theme })}
