@@ -5,10 +5,9 @@ from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
+import jwt
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from fastapi_users.jwt import decode_jwt, generate_jwt
-from jwt import PyJWTError
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,6 +18,7 @@ from tagdeck_server.core.errors import ApiError, ErrorCode
 from tagdeck_server.core.resources import DatabaseDep, ResourcesDep
 from tagdeck_server.core.settings import Settings
 
+TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "tagdeck:api"
 LAST_SEEN_RESOLUTION = timedelta(minutes=5)
 
@@ -29,6 +29,20 @@ class Caller:
     session: DeviceSession
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def encode_token(settings: Settings, session: DeviceSession) -> str:
+    claims = {
+        "sub": str(session.user_id),
+        "sid": str(session.id),
+        "aud": TOKEN_AUDIENCE,
+        "exp": session.expires_at,
+    }
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+
+
 def start_session(
     database: AsyncSession, settings: Settings, user: User, device_name: str
 ) -> SignInResponse:
@@ -37,9 +51,8 @@ def start_session(
         user_id=user.id, device_name=device_name, expires_at=get_utc_now() + lifetime
     )
     database.add(session)
-    claims = {"sub": str(user.id), "sid": str(session.id), "aud": TOKEN_AUDIENCE}
     return SignInResponse(
-        access_token=generate_jwt(claims, settings.secret_key, int(lifetime.total_seconds())),
+        access_token=encode_token(settings, session),
         expires_at=session.expires_at,
         account=Account.model_validate(user),
     )
@@ -47,8 +60,10 @@ def start_session(
 
 async def find_caller(database: AsyncSession, settings: Settings, token: str) -> Caller | None:
     try:
-        claims = decode_jwt(token, settings.secret_key, [TOKEN_AUDIENCE])
-    except PyJWTError:
+        claims = jwt.decode(
+            token, load_signing_key(settings), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
+        )
+    except jwt.PyJWTError:
         return None
     statement = (
         select(User, DeviceSession)

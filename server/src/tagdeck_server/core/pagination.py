@@ -30,7 +30,7 @@ class Page(ApiModel, Generic[ItemT]):
 
 async def fetch_page(
     database: AsyncSession,
-    statement: Select[Any] | SelectOfScalar[Any],
+    statement: Select[*tuple[Any, ...]] | SelectOfScalar[Any],
     page_range: PageRange,
     convert_row: Callable[[Any], ItemT],
 ) -> Page[ItemT]:

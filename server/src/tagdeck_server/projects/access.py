@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tagdeck_server.core.errors import ApiError, ErrorCode
 from tagdeck_server.projects.models import Membership, Project, Role
 
-ROLE_RANKS = {Role.VIEWER: 0, Role.EDITOR: 1, Role.OWNER: 2}
+ROLE_RANKS: dict[str, int] = {Role.VIEWER: 0, Role.EDITOR: 1, Role.OWNER: 2}
 
 
 def create_not_found_error(project_id: UUID) -> ApiError:

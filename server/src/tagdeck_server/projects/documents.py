@@ -6,10 +6,10 @@ import json
 import re
 from dataclasses import dataclass
 from itertools import accumulate
-from typing import Any, NoReturn
+from typing import Annotated, Any, NoReturn
 from uuid import UUID
 
-from pydantic import Field, StrictInt, ValidationError
+from pydantic import Field, StrictInt, TypeAdapter, ValidationError
 
 from tagdeck_server.core.errors import ApiError, ErrorCode
 from tagdeck_server.core.schemas import ApiModel
@@ -23,18 +23,9 @@ MAX_LISTED_NAME_LENGTH = 200
 NON_STRUCTURAL_BYTES = bytes(set(range(256)) - set(b'"[]{}'))
 # PostgreSQL text cannot hold NUL or a lone surrogate, and line breaks would disturb mail.
 UNLISTABLE_CHARACTERS = re.compile(r"[\x00-\x1f\ud800-\udfff]")
-
-
-class WidgetPropsOutline(ApiModel):
-    image_hash: ImageHash | None = None
-
-
-class WidgetOutline(ApiModel):
-    props: WidgetPropsOutline | None = None
-
-
-class PanelOutline(ApiModel):
-    widgets: list[WidgetOutline] = Field(default=[], fail_fast=True)
+IMAGE_HASH_SET: TypeAdapter[frozenset[str]] = TypeAdapter(
+    Annotated[frozenset[ImageHash], Field(max_length=MAX_IMAGES_PER_DOCUMENT, fail_fast=True)]
+)
 
 
 class ProjectOutline(ApiModel):
@@ -47,7 +38,6 @@ class DocumentOutline(ApiModel):
 
     schema_version: StrictInt = Field(ge=1)
     project: ProjectOutline
-    panels: list[PanelOutline] = Field(default=[], fail_fast=True)
 
 
 @dataclass(frozen=True)
@@ -77,9 +67,21 @@ def reject_constant(name: str) -> NoReturn:
     raise ValueError(f"{name} is not a JSON value")
 
 
-def parse_outline(content: bytes) -> DocumentOutline:
+def parse_document(content: bytes) -> tuple[DocumentOutline, frozenset[str]]:
+    """Return the document's outline and the value of every imageHash key, at any depth."""
+    image_hashes: list[object] = []
+
+    def reduce_object(fields: dict[str, object]) -> dict[str, object] | None:
+        if (image_hash := fields.get("imageHash")) is not None:
+            image_hashes.append(image_hash)
+        # Dropping objects that cannot be in the outline keeps the parsed tree small. That bounds
+        # memory and avoids full garbage collections, which would double the parse time.
+        return fields if "schemaVersion" in fields or "name" in fields else None
+
     try:
-        document = json.loads(content.decode(), parse_constant=reject_constant)
+        document = json.loads(
+            content.decode(), object_hook=reduce_object, parse_constant=reject_constant
+        )
     except ValueError as error:
         raise create_document_error(f"document must be UTF-8 JSON: {error}") from error
     # The version comes first, because a newer format can have another structure.
@@ -92,11 +94,16 @@ def parse_outline(content: bytes) -> DocumentOutline:
                 max_schema_version=MAX_SCHEMA_VERSION,
             )
     try:
-        return DocumentOutline.model_validate(document, by_name=False, from_attributes=False)
+        outline = DocumentOutline.model_validate(document)
     except ValidationError as error:
         problem = error.errors(include_input=False)[0]
         path = ".".join(map(str, problem["loc"])) or "document"
         raise create_document_error(f"{path}: {problem['msg']}", fields=[path]) from error
+    try:
+        return outline, IMAGE_HASH_SET.validate_python(image_hashes)
+    except ValidationError as error:
+        reason = error.errors(include_input=False)[0]["msg"]
+        raise create_document_error(f"imageHash: {reason}", fields=["imageHash"]) from error
 
 
 def check_document(content: bytes, project_id: UUID) -> CheckedDocument:
@@ -104,20 +111,10 @@ def check_document(content: bytes, project_id: UUID) -> CheckedDocument:
     if exceeds_depth(content, MAX_DOCUMENT_DEPTH):
         message = f"document must nest at most {MAX_DOCUMENT_DEPTH} levels"
         raise ApiError(422, ErrorCode.DOCUMENT_TOO_DEEP, message, max_depth=MAX_DOCUMENT_DEPTH)
-    outline = parse_outline(content)
+    outline, image_hashes = parse_document(content)
     if outline.project.id != project_id:
         message = f"project.id must be {project_id}, received {outline.project.id}"
         raise create_document_error(message, fields=["project.id"])
-    image_hashes = frozenset(
-        widget.props.image_hash
-        for panel in outline.panels
-        for widget in panel.widgets
-        if widget.props and widget.props.image_hash
-    )
-    if len(image_hashes) > MAX_IMAGES_PER_DOCUMENT:
-        raise create_document_error(
-            f"document must use at most {MAX_IMAGES_PER_DOCUMENT} images, found {len(image_hashes)}"
-        )
     name = outline.project.name[:MAX_LISTED_NAME_LENGTH]
     return CheckedDocument(
         project_name=UNLISTABLE_CHARACTERS.sub("\N{REPLACEMENT CHARACTER}", name),

@@ -1,6 +1,5 @@
 """Read queries for projects and revisions, and their conversion to API models."""
 
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
@@ -15,6 +14,9 @@ from tagdeck_server.core.errors import ApiError, ErrorCode
 from tagdeck_server.projects.models import Membership, Project, Revision, RevisionDocument, Role
 from tagdeck_server.projects.schemas import ProjectSummary, RevisionSummary
 
+ProjectRow = tuple[Project, Role, User, int, Revision, User | None]
+RevisionRow = tuple[Revision, User | None]
+
 
 def match_latest_revision() -> ColumnElement[bool]:
     return and_(
@@ -22,12 +24,12 @@ def match_latest_revision() -> ColumnElement[bool]:
     )
 
 
-def select_projects(user_id: UUID) -> Select[Any]:
-    """Select the user's projects, last changed first, as rows for describe_project."""
+def select_projects(user_id: UUID) -> Select[*ProjectRow]:
+    """Select the user's projects, last changed first."""
     owner, author, member = aliased(User), aliased(User), aliased(Membership)
     member_count = select(func.count()).where(member.project_id == Project.id).scalar_subquery()
     return (
-        Select[Any](Project, col(Membership.role), owner, member_count, Revision, author)
+        Select[*ProjectRow](Project, col(Membership.role), owner, member_count, Revision, author)
         .select_from(Project)
         .join(Membership, col(Membership.project_id) == Project.id)
         .join(owner, col(owner.id) == Project.owner_id)
@@ -38,7 +40,7 @@ def select_projects(user_id: UUID) -> Select[Any]:
     )
 
 
-def describe_project(row: tuple[Project, Role, User, int, Revision, User | None]) -> ProjectSummary:
+def describe_project(row: ProjectRow) -> ProjectSummary:
     project, role, owner, member_count, revision, author = row
     return ProjectSummary(
         id=project.id,
@@ -51,17 +53,17 @@ def describe_project(row: tuple[Project, Role, User, int, Revision, User | None]
     )
 
 
-def select_revisions(project_id: UUID) -> Select[Any]:
-    """Select a project's revisions, newest first, as rows for describe_revision."""
+def select_revisions(project_id: UUID) -> Select[*RevisionRow]:
+    """Select a project's revisions, newest first."""
     return (
-        Select[Any](Revision, User)
+        Select[*RevisionRow](Revision, User)
         .outerjoin(User, col(User.id) == Revision.author_id)
         .where(Revision.project_id == project_id)
         .order_by(col(Revision.number).desc())
     )
 
 
-def describe_revision(row: tuple[Revision, User | None]) -> RevisionSummary:
+def describe_revision(row: RevisionRow) -> RevisionSummary:
     revision, author = row
     return RevisionSummary.model_validate({**revision.model_dump(), "author": author})
 

@@ -1,9 +1,9 @@
 """Storage of invitations."""
 
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -23,10 +23,10 @@ def create_not_found_error(invitation_id: UUID) -> ApiError:
     return ApiError(404, ErrorCode.NOT_FOUND, f"invitation {invitation_id} not found")
 
 
-def select_pending_invitations() -> Select[Any]:
-    """Select unexpired invitations, newest first, as rows for describe_received_invitation."""
+def select_pending_invitations() -> Select[Invitation, str, User]:
+    """Select unexpired invitations, newest first, with the project's name and owner."""
     return (
-        Select[Any](Invitation, col(Revision.project_name), User)
+        select(Invitation, Revision.project_name, User)
         .select_from(Invitation)
         .join(Project)
         .join(Revision, match_latest_revision())
@@ -50,15 +50,16 @@ async def save_invitation(
     members = select(Membership).join(User).where(Membership.project_id == project_id)
     if (await database.exec(members.where(User.email == email))).first():
         raise ApiError(409, ErrorCode.ALREADY_MEMBER, "email belongs to a member of the project")
-    statement = select(Invitation).where(
-        Invitation.project_id == project_id, Invitation.email == email
+    now = get_utc_now()
+    expires_at = now + timedelta(days=INVITATION_LIFETIME_DAYS)
+    values = {"role": role, "created_at": now, "expires_at": expires_at}
+    result = await database.exec(
+        insert(Invitation)
+        .values(project_id=project_id, email=email, **values)
+        .on_conflict_do_update(index_elements=["project_id", "email"], set_=values)
+        .returning(Invitation)
     )
-    invitation = (await database.exec(statement)).first()
-    invitation = invitation or Invitation(project_id=project_id, email=email)
-    invitation.role = role
-    invitation.created_at = get_utc_now()
-    invitation.expires_at = invitation.created_at + timedelta(days=INVITATION_LIFETIME_DAYS)
-    database.add(invitation)
+    invitation: Invitation = result.scalar_one()
     return invitation
 
 
