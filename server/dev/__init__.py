@@ -1,0 +1,1 @@
+"""Development tooling. The server runs without this package."""
