@@ -1,0 +1,44 @@
+// Asks before a guarded or clamped write, and names the value and its target.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { getWidgetCaption } from '../../../widgets/widgetOperations';
+import type { Confirmation } from './ControlCommands';
+import { useFormatControlValue } from './useFormatControlValue';
+
+export function ConfirmWriteSheet({ confirmation }: { confirmation: Confirmation }): ReactElement {
+  const { widget, tag, connection, value, clampedFrom, answer } = confirmation;
+  const { t } = useTranslation();
+  const formatValue = useFormatControlValue(confirmation);
+
+  function formatQuestion(): string {
+    if (value === null) return t('run.confirmation.pulse');
+    const params = { value: formatValue(value) };
+    if (clampedFrom === undefined) return t('run.confirmation.write', params);
+    return t('run.confirmation.clamped', { ...params, requested: formatValue(clampedFrom) });
+  }
+
+  return (
+    <Sheet
+      title={getWidgetCaption(widget, tag.name)}
+      subtitle={t('run.confirmation.target', { tag: tag.name, connection: connection.name })}
+      icon="warning-amber"
+      iconTone="warning"
+      onClose={() => answer(false)}
+      footer={
+        <Row>
+          <Button variant="secondary" label={t('actions.cancel')} onPress={() => answer(false)} />
+          <Button
+            label={t(`run.confirmation.${value === null ? 'pulse' : 'write'}Action`)}
+            onPress={() => answer(true)}
+          />
+        </Row>
+      }
+    >
+      <AppText variant="sheetTitle">{formatQuestion()}</AppText>
+    </Sheet>
+  );
+}

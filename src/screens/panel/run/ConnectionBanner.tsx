@@ -1,0 +1,72 @@
+// The state of the run's connections, in the top bar. A tap shows each one with its cause.
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { TONE_COLORS } from '../../../components/tone';
+import { Touchable } from '../../../components/Touchable';
+import { useFormatMessage } from '../../../hooks/useFormatMessage';
+import { useObservable } from '../../../hooks/useObservable';
+import type { RuntimeSession } from '../../../runtime/runtimeSession';
+import { darkColors, MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
+import { ConnectionsSheet } from './ConnectionsSheet';
+import { summarizeConnections } from './summarizeConnections';
+import { useRetryClock } from './useRetryClock';
+
+export function ConnectionBanner({ session }: { session: RuntimeSession }): ReactElement {
+  const { t } = useTranslation();
+  const formatMessage = useFormatMessage();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const connections = useObservable(session.connections);
+  const nowMs = useRetryClock(connections);
+  const { tone, message, otherProblemCount } = summarizeConnections(connections, nowMs);
+  const status = formatMessage(message);
+  return (
+    <>
+      <Touchable
+        label={t('run.banner.label', { status })}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.banner}
+      >
+        <View style={[styles.dot, { backgroundColor: darkColors[TONE_COLORS[tone].dot] }]} />
+        <View style={styles.texts}>
+          <AppText
+            variant="label"
+            color="onTopBar"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={styles.status}
+          >
+            {status}
+          </AppText>
+          {otherProblemCount > 0 && (
+            <AppText variant="caption" color="onTopBarSecondary" numberOfLines={1}>
+              {t('run.banner.moreProblems', { count: otherProblemCount })}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      {isSheetOpen && (
+        <ConnectionsSheet
+          connections={connections}
+          nowMs={nowMs}
+          onRetry={(connectionId) => session.retryConnection(connectionId)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  dot: { width: 9, height: 9, borderRadius: 5 },
+  texts: { flex: 1 },
+  status: { fontSize: 13, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,7 @@
+// Keeps the screen on while it is mounted.
+import { useKeepAwake } from 'expo-keep-awake';
+
+export function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}

@@ -1,0 +1,48 @@
+// Lasting conditions of a run. They sit below the canvas, where they move no control under a finger.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notice } from '../../../components/Notice';
+import { useFormatMessage } from '../../../hooks/useFormatMessage';
+import { useObservable } from '../../../hooks/useObservable';
+import type { RuntimeSession } from '../../../runtime/runtimeSession';
+import { spacing } from '../../../theme/tokens';
+import { createThemedStyles } from '../../../theme/useTheme';
+
+interface RunNoticesProps {
+  session: RuntimeSession;
+  isPanelEmpty: boolean;
+}
+
+export function RunNotices({ session, isPanelEmpty }: RunNoticesProps): ReactElement | null {
+  const { t } = useTranslation();
+  const formatMessage = useFormatMessage();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const styles = useStyles();
+  const releases = useObservable(session.unconfirmedReleases);
+  const writeBlock = useObservable(session.writeBlock);
+  if (releases.length === 0 && !writeBlock && !isPanelEmpty) return null;
+  const tagNames = [...new Set(releases.map(({ tagName }) => tagName))];
+  return (
+    <View style={[styles.bar, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
+      <View style={styles.notices}>
+        {releases.length > 0 && (
+          <Notice
+            tone="danger"
+            icon="warning"
+            title={t('run.release.title')}
+            text={t('run.release.retrying', { tags: tagNames.join(', ') })}
+          />
+        )}
+        {writeBlock && <Notice tone="warning" icon="lock" text={formatMessage(writeBlock)} />}
+        {isPanelEmpty && <Notice icon="info" text={t('run.emptyPanel')} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
+  notices: { padding: spacing.sm, gap: spacing.sm },
+}));

@@ -1,0 +1,34 @@
+// Enters the text of a String tag. Nothing is sent before "Write".
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/fields/TextField';
+import { useFormatMessage } from '../../../hooks/useFormatMessage';
+import { useEntryStatus, type EntrySheetProps } from './useEntryStatus';
+
+export function TextEntryForm({ entry, commands }: EntrySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const formatMessage = useFormatMessage();
+  const { isPending } = useEntryStatus({ entry, commands });
+  const [text, setText] = useState(() => String(commands.getValue(entry.widget)?.value ?? ''));
+  const check = commands.checkEntry(entry, text);
+  return (
+    <>
+      <TextField
+        autoFocus
+        isLiteral
+        selectTextOnFocus
+        label={t('run.entry.newText')}
+        value={text}
+        onChange={setText}
+        error={check.isAllowed ? undefined : formatMessage(check.reason)}
+      />
+      <Button
+        label={t('run.entry.write')}
+        isDisabled={!check.isAllowed}
+        isBusy={isPending}
+        onPress={() => void commands.submitEntry(entry, text)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+// Gives widgets the values, trends and write states of a running session.
+import type { CancelTimer, Clock } from '../../../domain/clock';
+import type { ProjectDocument } from '../../../domain/projectDocument';
+import { getWriteTagId } from '../../../domain/widgetBase';
+import type { RuntimeSession } from '../../../runtime/runtimeSession';
+import type { LiveWidgetData } from '../../../widgets/WidgetDataSource';
+import { isControl } from '../../../widgets/widgetOperations';
+import type { WidgetStatuses } from './WidgetStatuses';
+
+const TICK_INTERVAL_MS = 1000;
+
+export function createLiveWidgetData(
+  session: RuntimeSession,
+  document: ProjectDocument,
+  statuses: WidgetStatuses,
+  clock: Clock,
+): LiveWidgetData {
+  const controls = document.panels.flatMap((panel) => panel.widgets).filter(isControl);
+  const writeTagIds = new Map(controls.map(({ id, bindings }) => [id, getWriteTagId(bindings)]));
+
+  function observePendingWrite(widgetId: string) {
+    const tagId = writeTagIds.get(widgetId);
+    return tagId ? session.observePendingWrite(tagId) : undefined;
+  }
+
+  return {
+    getValue: (tagId) => session.getValue(tagId),
+    subscribe: (tagId, listener) => session.subscribe(tagId, listener),
+    getTrendSamples: (tagId) => session.trends.getSamples(tagId),
+    getWallMs: () => clock.getWallMs(),
+    subscribeToTime(listener) {
+      let cancelTimer: CancelTimer;
+      const scheduleTick = (): void => {
+        cancelTimer = clock.setTimer(TICK_INTERVAL_MS, () => {
+          scheduleTick();
+          listener();
+        });
+      };
+      scheduleTick();
+      return () => cancelTimer();
+    },
+    getStatus: (widgetId) => ({
+      ...statuses.observe(widgetId).get(),
+      isPending: observePendingWrite(widgetId)?.get(),
+    }),
+    subscribeToStatus(widgetId, listener) {
+      const subscriptions = [statuses.observe(widgetId), observePendingWrite(widgetId)].map(
+        (observable) => observable?.subscribe(listener),
+      );
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
+    },
+  };
+}

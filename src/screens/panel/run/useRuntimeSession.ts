@@ -1,0 +1,32 @@
+// The session of run mode. It lasts while run mode is on: across panels, and under a pushed screen.
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { createObservable } from '../../../domain/observable';
+import type { ProjectDocument } from '../../../domain/projectDocument';
+import { useAppServices } from '../../../hooks/useAppServices';
+import { useObservable } from '../../../hooks/useObservable';
+import type { RuntimeSession } from '../../../runtime/runtimeSession';
+
+/** Layout effects, so that no frame shows run mode with the sample values of design mode. */
+export function useRuntimeSession(
+  document: ProjectDocument,
+  panelId: string,
+  isRunning: boolean,
+): RuntimeSession | null {
+  const { runtime } = useAppServices();
+  const [currentSession] = useState(() => createObservable<RuntimeSession | null>(null));
+  const startSession = useEffectEvent(() => runtime.startSession(document, { panelId }));
+
+  useLayoutEffect(() => {
+    if (!isRunning) return;
+    const session = startSession();
+    currentSession.set(session);
+    return () => {
+      currentSession.set(null);
+      void session.stop();
+    };
+  }, [currentSession, isRunning]);
+  useLayoutEffect(() => currentSession.get()?.setDocument(document), [currentSession, document]);
+  useLayoutEffect(() => currentSession.get()?.openPanel(panelId), [currentSession, panelId]);
+
+  return useObservable(currentSession);
+}
