@@ -49,7 +49,10 @@ export function PanelLayers(props: PanelLayersProps): ReactElement {
   };
 
   return (
-    <Animated.View style={[styles.layer, { width: panel.width, height: panel.height }, liveStyle]}>
+    <Animated.View
+      testID="panel-frame"
+      style={[styles.layer, { width: panel.width, height: panel.height }, liveStyle]}
+    >
       <View
         style={[
           styles.layer,
