@@ -163,4 +163,20 @@ export const widgets = {
     running: 'Running',
     stopped: 'Stopped',
   },
+  status: {
+    above: 'above its limit',
+    alarm: { high: 'high alarm', low: 'low alarm', medium: 'medium alarm' },
+    bad: 'no value',
+    below: 'below its limit',
+    disabled: 'disabled',
+    fault: { active: 'fault', unknown: 'fault state unknown' },
+    pending: 'writing',
+    uncertain: 'uncertain',
+  },
+  sampleText: 'Sample text',
+  window: {
+    hours: 'Last {{amount}} h',
+    minutes: 'Last {{amount}} min',
+    seconds: 'Last {{amount}} s',
+  },
 };
