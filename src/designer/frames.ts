@@ -1,19 +1,23 @@
 // The position and size of widgets. Every change of a frame goes through here and stays on the panel.
-import { calculateBounds, clamp, type Point, type Rect } from '../domain/geometry';
+import { calculateBounds, clamp, type Point, type Rect, type Size } from '../domain/geometry';
 import type { Panel } from '../domain/panel';
-import type { Widget } from '../widgets/definitions';
-
-export const MIN_WIDGET_SIZE = 8;
+import { getWidgetDefinition, type Widget } from '../widgets/definitions';
 
 export type PanelSize = Pick<Panel, 'width' | 'height'>;
 export type WidgetIds = ReadonlySet<string>;
 /** New frames by widget id. */
 export type Frames = ReadonlyMap<string, Rect>;
 
+/** A widget that is already below the minimum of its type cannot shrink, and need not grow. */
+export function getMinSize(widget: Widget): Size {
+  const { minSize } = getWidgetDefinition(widget.type);
+  return { w: Math.min(minSize.w, widget.w), h: Math.min(minSize.h, widget.h) };
+}
+
 /** Rounds frame to whole pixels, then shrinks and moves it until it is on the panel. */
 export function fitFrame(frame: Rect, panel: PanelSize): Rect {
-  const w = clamp(Math.round(frame.w), MIN_WIDGET_SIZE, panel.width);
-  const h = clamp(Math.round(frame.h), MIN_WIDGET_SIZE, panel.height);
+  const w = clamp(Math.round(frame.w), 1, panel.width);
+  const h = clamp(Math.round(frame.h), 1, panel.height);
   const x = clamp(Math.round(frame.x), 0, panel.width - w);
   const y = clamp(Math.round(frame.y), 0, panel.height - h);
   return { x, y, w, h };

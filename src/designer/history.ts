@@ -1,9 +1,10 @@
 // Undo and redo of one panel, as lists of immutable panels.
 import type { Alarm } from '../domain/alarm';
-import { upsertItems, upsertPanel } from '../domain/documentEdits';
+import { upsertPanel } from '../domain/documentEdits';
 import type { Panel } from '../domain/panel';
 import type { ProjectDocument } from '../domain/projectDocument';
 import { clearDanglingReferences } from '../domain/references';
+import { addAlarms } from './derivedAlarms';
 
 export const MAX_UNDO_STEPS = 200;
 
@@ -12,8 +13,6 @@ export interface HistoryStep {
   after: Panel;
   /** Alarms that the step added to the project. */
   addedAlarms: readonly Alarm[];
-  /** Consecutive steps with the same key, such as the keystrokes in one field, become one. */
-  mergeKey?: string;
 }
 
 export interface History {
@@ -23,23 +22,19 @@ export interface History {
 
 export const EMPTY_HISTORY: History = { undoSteps: [], redoSteps: [] };
 
-export function recordStep(history: History, step: HistoryStep): History {
+/** With isMerged, step extends the last step instead of following it. */
+export function recordStep(history: History, step: HistoryStep, isMerged: boolean): History {
   const lastStep = history.undoSteps.at(-1);
-  const isMerged =
-    step.mergeKey !== undefined &&
-    step.mergeKey === lastStep?.mergeKey &&
-    history.redoSteps.length === 0;
-  const undoSteps = isMerged
-    ? [...history.undoSteps.slice(0, -1), { ...lastStep, after: step.after }]
-    : [...history.undoSteps, step].slice(-MAX_UNDO_STEPS);
+  const undoSteps =
+    isMerged && lastStep
+      ? [...history.undoSteps.slice(0, -1), { ...lastStep, after: step.after }]
+      : [...history.undoSteps, step].slice(-MAX_UNDO_STEPS);
   return { undoSteps, redoSteps: [] };
 }
 
 /** Tags and panels may have been deleted since step, so references to them are cleared. */
 export function applyStep(document: ProjectDocument, step: HistoryStep): ProjectDocument {
-  const alarms =
-    step.addedAlarms.length > 0 ? upsertItems(document.alarms, step.addedAlarms) : document.alarms;
-  return clearDanglingReferences(upsertPanel({ ...document, alarms }, step.after));
+  return clearDanglingReferences(addAlarms(upsertPanel(document, step.after), step.addedAlarms));
 }
 
 export function revertStep(document: ProjectDocument, step: HistoryStep): ProjectDocument {

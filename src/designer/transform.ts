@@ -5,10 +5,10 @@ import type { Widget } from '../widgets/definitions';
 import { SIZE_KEYS, type Axis } from './arrange';
 import {
   fitFrame,
+  getMinSize,
   limitOffset,
   listUnlockedWidgets,
   mapFrames,
-  MIN_WIDGET_SIZE,
   translateRect,
   type Frames,
   type PanelSize,
@@ -46,7 +46,6 @@ export interface TransformSnapshot {
 
 export interface Transform {
   frames: Frames;
-  bounds: Rect;
   guides: Guide[];
 }
 
@@ -81,7 +80,6 @@ export function calculateMove(snapshot: TransformSnapshot, drag: Point, zoom: nu
   const bounds = translateRect(snapshot.bounds, offset);
   return {
     frames: mapFrames(widgets, (widget) => translateRect(widget, offset)),
-    bounds,
     guides: AXES.flatMap((axis) =>
       targets ? findGuides(listAnchors(bounds, axis), targets, axis) : [],
     ),
@@ -102,8 +100,8 @@ export function calculateResize(
     const sizeKey = SIZE_KEYS[axis];
     const startEdge = getHandlePoint(startBounds, handle)[axis];
     const fixedEdge = startBounds[axis] + startBounds[sizeKey] * (1 - handle[axis]);
-    const smallestSize = Math.min(...widgets.map((widget) => widget[sizeKey]));
-    const minSize = Math.ceil((startBounds[sizeKey] * MIN_WIDGET_SIZE) / smallestSize);
+    const minScales = widgets.map((widget) => getMinSize(widget)[sizeKey] / widget[sizeKey]);
+    const minSize = Math.round(startBounds[sizeKey] * Math.max(...minScales));
     let edge = startEdge + drag[axis];
     // The start edge is a target too, so that a drag along one axis leaves the other alone.
     if (targets) edge += calculateSnapOffset([edge], [startEdge, ...targets[axis]], zoom);
@@ -117,7 +115,7 @@ export function calculateResize(
   const frames = mapFrames(widgets, (widget) =>
     fitFrame(scaleRect(widget, startBounds, bounds), panel),
   );
-  return { frames, bounds, guides };
+  return { frames, guides };
 }
 
 /** Maps rect from the coordinates of source to those of target. */
