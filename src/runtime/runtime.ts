@@ -17,6 +17,7 @@ import type {
 } from '../drivers/driver';
 import type { ConnectionReport, ConnectionStatus } from './connectionStatus';
 import type { PendingRelease, RuntimeSession } from './runtimeSession';
+import type { Simulation } from './simulation/simulation';
 import type { TagValueSource } from './tagValue';
 
 export interface RuntimeDependencies {
@@ -63,6 +64,7 @@ export interface Runtime {
   /** Opens nothing until setTags() is given a tag. */
   openPreview(projectId: string): TagPreview;
   openBrowser(connection: Connection): DeviceBrowser;
+  readonly simulation: Simulation;
 
   /** Connects to the real device and reads the first tag, if any. Never rejects. */
   testConnection(

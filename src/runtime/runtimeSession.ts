@@ -3,7 +3,7 @@ import type { Message } from '../domain/message';
 import type { Observable } from '../domain/observable';
 import type { ProjectDocument } from '../domain/projectDocument';
 import type { WriteOutcome } from '../drivers/driver';
-import type { SessionConnection } from './connectionStatus';
+import type { ScanStatistics, SessionConnection } from './connectionStatus';
 import type { DisplayValue, TagValueSource, TrendSample } from './tagValue';
 
 export interface WriteGuards {
@@ -127,6 +127,8 @@ export interface RuntimeSession extends TagValueSource {
   openPanel(panelId: string): void;
   /** Applies an edited document. Changed tags become Bad until read, and lose their queued writes. */
   setDocument(document: ProjectDocument): void;
+  /** Polls tagIds too, until the returned function is called. */
+  watchTags(tagIds: readonly string[]): () => void;
   /** While set, writes are Refused with reason and held buttons are released. */
   setWriteBlock(reason: Message | null): void;
   /** Connects now. The only way on after a refused login or certificate. */
@@ -149,6 +151,8 @@ export interface RuntimeSession extends TagValueSource {
   subscribeToEvents(listener: (event: SessionEvent) => void): () => void;
   /** For trend history: the new samples of each scan. Never those of a simulating connection. */
   subscribeToSamples(listener: (samples: readonly TagSample[]) => void): () => void;
+  /** Called after the values of each scan are stored. */
+  subscribeToScans(listener: (scan: ScanStatistics & { connectionId: string }) => void): () => void;
 
   /** Safe at any moment, and twice. Releases held buttons, then lets go of the sockets. */
   stop(): Promise<void>;
