@@ -15,6 +15,8 @@ export const logix = {
     programTag: '{{name}} in program {{program}}',
   },
   notAnInteger: 'This is a {{typeName}} in the controller. Only an integer has numbered bits.',
+  packedBools:
+    'This is a BOOL array or a DWORD. Use Bool with an index for one element, or UInt32 for a whole 32-bit word.',
   stringLengthInvalid: 'The string’s LEN doesn’t fit its DATA. Check the logic that fills it.',
   structure: 'This tag is a structure. Add one of its members, such as Timer1.ACC.',
   typeChanged: 'The tag’s data type changed in the controller. Reading it again.',

@@ -93,6 +93,14 @@ export function replaceElementIndex(
   ];
 }
 
+export function getMemberPath(
+  path: readonly PathSegment[],
+  name: string,
+  ...indexes: number[]
+): PathSegment[] {
+  return [...path, { name, indexes }];
+}
+
 /** Paths are always symbolic, because a download changes instance ids. */
 export function encodeTagPath(segments: readonly PathSegment[]): Uint8Array {
   const writer = new ByteWriter('little');
