@@ -1,0 +1,119 @@
+import { buildConnection, buildDocument, buildTag, buildWidget } from '../../test/documentBuilders';
+import { alarmSchema } from '../domain/alarm';
+import { getWriteTagId } from '../domain/widgetBase';
+import { copyAlarms } from './derivedAlarms';
+import {
+  listBoundTags,
+  matchTags,
+  replaceInLabel,
+  replaceInName,
+  retargetWidgets,
+} from './retarget';
+import { suggestReplacements } from './suggestReplacements';
+
+const buildBool = (name, id = name) => buildTag({ id, name, dataType: 'Bool' });
+const document = buildDocument({
+  connections: [
+    buildConnection({
+      id: 'main',
+      tags: [
+        ...['P101_Run', 'P102_Run', 'P101_Start', 'P101_Fault', 'Permit'].map((name) =>
+          buildBool(name),
+        ),
+        buildTag({ name: 'P102_Fault', dataType: 'String' }),
+      ],
+    }),
+    buildConnection({
+      id: 'backup',
+      tags: [buildBool('P101_Run', 'backupRun'), buildBool('P102_Start', 'backupStart')],
+    }),
+  ],
+});
+const defaultRule = {
+  searchText: 'P101',
+  replacementText: 'P102',
+  connectionId: null,
+  keepsUnchangedTags: false,
+};
+
+function retarget(type, bindings, ruleFields = {}) {
+  const rule = { ...defaultRule, ...ruleFields };
+  const widgets = [buildWidget({ type, bindings, props: { caption: 'Pump P-101' } })];
+  return retargetWidgets(
+    widgets,
+    matchTags(document, listBoundTags(document, widgets), rule),
+    rule,
+  )[0];
+}
+
+test('replaces the text in bindings and labels', () => {
+  expect(retarget('pump', { value: 'P101_Run' })).toMatchObject({
+    bindings: { value: 'P102_Run' },
+    props: { caption: 'Pump P-102' },
+  });
+});
+
+test('a missed write tag falls back neither to the original nor to the value tag', () => {
+  expect(
+    getWriteTagId(retarget('switch', { value: 'P101_Run', write: 'P101_Start' }).bindings),
+  ).toBeNull();
+});
+
+test('a tag of another data kind is a miss', () => {
+  expect(retarget('pump', { fault: 'P101_Fault' }).bindings).toEqual({ fault: null });
+});
+
+test('a tag that the rule does not change is a miss', () => {
+  expect(retarget('lamp', { value: 'Permit' }).bindings).toEqual({ value: null });
+});
+
+test('on request a display keeps an unchanged tag, and a control still does not', () => {
+  const rule = { keepsUnchangedTags: true };
+  expect(retarget('lamp', { value: 'Permit' }, rule).bindings).toEqual({ value: 'Permit' });
+  expect(retarget('switch', { value: 'Permit' }, rule).bindings).toEqual({ value: null });
+});
+
+test('switching the connection leaves no tag on the old one', () => {
+  const rule = { searchText: '', connectionId: 'backup', keepsUnchangedTags: true };
+  expect(retarget('pump', { value: 'P101_Run', fault: 'Permit' }, rule).bindings).toEqual({
+    value: 'backupRun',
+    fault: null,
+  });
+});
+
+test('choosing the original connection leaves no control on its original tag', () => {
+  const rule = { searchText: '', connectionId: 'main' };
+  expect(retarget('button', { value: 'P101_Start' }, rule).bindings).toEqual({ value: null });
+});
+
+test('the search and the replacement are literal text', () => {
+  const rule = { searchText: '[1].', replacementText: '$&' };
+  expect(replaceInName('Motor[1].Run', rule)).toBe('Motor$&Run');
+  expect(replaceInLabel('Motor 1x', rule)).toBe('Motor 1x');
+});
+
+test('suggests the numbered replacement that has a match', () => {
+  const sources = listBoundTags(document, [
+    buildWidget({ type: 'pump', bindings: { value: 'P101_Run' } }),
+  ]);
+  expect(suggestReplacements(sources)).toEqual([{ searchText: 'P101', replacementText: 'P102' }]);
+});
+
+test('copies an alarm to the matched tag once', () => {
+  const alarm = alarmSchema.parse({
+    id: 'old',
+    tagId: 'P101_Run',
+    condition: 'off',
+    message: 'P101 stopped',
+  });
+  const copy = (alarms) =>
+    copyAlarms(
+      alarms,
+      new Map([['P101_Run', 'P102_Run']]),
+      (text) => replaceInLabel(text, defaultRule),
+      () => 'new',
+    );
+  const copies = copy([alarm]);
+  expect(copies).toEqual([{ ...alarm, id: 'new', tagId: 'P102_Run', message: 'P102 stopped' }]);
+  expect(copy([alarm, ...copies])).toEqual([]);
+});
