@@ -20,9 +20,22 @@ interface Entry<Response> {
   reject(error: Error): void;
 }
 
-function getRank({ write, isPriority }: RequestOptions): number {
+type PriorityOptions = Pick<RequestOptions, 'write' | 'isPriority'>;
+
+function getRank({ write, isPriority }: PriorityOptions): number {
   if (write?.isUrgent) return 0;
   return write || isPriority ? 1 : 2;
+}
+
+/** Keeps entries in sending order: releases, writes, reads, each first in first out. */
+export function insertByPriority<Item extends { options: PriorityOptions }>(
+  entries: Item[],
+  entry: Item,
+): void {
+  const rank = getRank(entry.options);
+  let index = entries.length;
+  while (index > 0 && getRank(entries[index - 1]!.options) > rank) index -= 1;
+  entries.splice(index, 0, entry);
 }
 
 export class RequestQueue<Response> {
@@ -44,10 +57,7 @@ export class RequestQueue<Response> {
   enqueue(options: RequestOptions): Promise<Response> {
     if (this.failure) return Promise.reject(this.failure);
     return new Promise((resolve, reject) => {
-      const rank = getRank(options);
-      let index = this.waitingEntries.length;
-      while (index > 0 && getRank(this.waitingEntries[index - 1]!.options) > rank) index -= 1;
-      this.waitingEntries.splice(index, 0, { options, resolve, reject });
+      insertByPriority(this.waitingEntries, { options, resolve, reject });
       this.sendWaitingRequests();
     });
   }

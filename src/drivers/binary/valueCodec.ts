@@ -94,3 +94,7 @@ export function encodeLatin1(text: string): Uint8Array | null {
 export function swapBytePairs(bytes: Uint8Array): Uint8Array {
   return bytes.map((_, index) => bytes[index ^ 1] ?? 0);
 }
+
+export function areBytesEqual(left: Uint8Array, right: Uint8Array): boolean {
+  return left.length === right.length && left.every((byte, index) => byte === right[index]);
+}

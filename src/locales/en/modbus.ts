@@ -38,6 +38,7 @@ export const modbus = {
     unknown:
       "The device refused the request with code {{code}}. Look it up in the device's manual.",
   },
+  factorChanged: 'The scale factor changed while the value was being read.',
   firstRequestTimeout:
     'The device accepts the connection but does not answer. Check the unit id, or set a delay after connecting.',
   noBitWrite:
