@@ -1,1 +1,67 @@
-export const certificates = {};
+// The trust prompt, the certificate manager, and certificate and key files.
+export const certificates = {
+  title: 'Certificates',
+  settingsHelp: 'Trusted OPC UA servers, and this app’s own',
+  details: {
+    added: 'Trusted since',
+    applicationUri: 'Application URI',
+    issuedBy: 'Issued by',
+    issuedTo: 'Issued to',
+    key: 'Key',
+    keyValue: 'RSA, {{bitCount}} bits',
+    server: 'Server',
+    thumbprint: 'Thumbprint {{thumbprint}}',
+    validFrom: 'Valid from',
+    validUntil: 'Valid until',
+    expired: 'This certificate has expired, or the date on this phone is wrong.',
+    notYetValid:
+      'This certificate is not valid yet. Check the clocks of the server and this phone.',
+  },
+  prompt: {
+    title: 'Trust this server?',
+    text: 'Compare this thumbprint with the one shown on the server before you trust it.',
+    trust: 'Trust',
+    changedTitle: 'The certificate has changed',
+    changedText:
+      'Either the server got a new certificate, or another device is posing as it. No login was sent. Trust it only if the new thumbprint is the one shown on the server.',
+    newThumbprint: 'New',
+    previousThumbprint: 'Trusted until now',
+    trustChanged: 'Trust new',
+  },
+  own: {
+    section: 'This app',
+    title: 'This app’s certificate',
+    rowHelp: 'A server must trust it for Sign and for Sign and encrypt',
+    text: 'Share the file and add it to the server’s trusted certificates. Or tap Test once, then accept it in the server’s list of rejected certificates.',
+    share: 'Share certificate',
+  },
+  trusted: {
+    section: 'Trusted servers',
+    emptyTitle: 'No trusted servers yet',
+    emptyText:
+      'Test a secured OPC UA connection and tap Trust, or import the server’s certificate.',
+    loadFailed: 'The certificates could not be loaded',
+    expired: 'Expired',
+    remove: 'Remove',
+    removeTitle: 'Stop trusting {{server}}?',
+    removeText: 'The app will ask again the next time it connects to this server.',
+  },
+  import: {
+    action: 'Import certificate',
+    title: 'Which server is it for?',
+    host: 'Host',
+    hostHelp: 'Exactly as in the connection’s endpoint URL',
+    port: 'Port',
+    next: 'Continue',
+    done: 'The certificate is trusted for {{server}}.',
+  },
+  error: {
+    encryptedKey: 'This key is protected by a passphrase. Export it without one.',
+    fileTooLarge: 'This file is over {{kilobytes}} KB, too large for a certificate or a key.',
+    keyInsteadOfCertificate: 'This file is a private key. Choose the certificate.',
+    keyMismatch: 'This key does not belong to the certificate.',
+    notCertificate: 'This file is not a certificate. Choose a DER or PEM file.',
+    notPrivateKey: 'This file is not a private key. Choose a DER or PEM file.',
+    unsupportedKey: 'The certificate needs an RSA key of 2048 to 4096 bits.',
+  },
+};

@@ -1,0 +1,129 @@
+// Reads and writes tags in one session.
+import { ReasonError } from '../../domain/message';
+import type {
+  DriverTag,
+  RawValue,
+  ReadBatch,
+  ReadResult,
+  WriteOptions,
+  WriteOutcome,
+} from '../driver';
+import { assertValueFits } from '../performWrite';
+import type { SecureChannel } from './channel/SecureChannel';
+import { createNumericNodeId, formatNodeId, type NodeId } from './encoding/nodeId';
+import {
+  describeStatus,
+  getStatusClass,
+  getStatusQuality,
+  StatusError,
+} from './encoding/statusCode';
+import { BUILT_IN_TYPES, type DataValue } from './encoding/variant';
+import { ATTRIBUTE_ID, createWriteRequest, ReadPlan } from './session/attributeServices';
+import type { ServerProfile } from './session/serverProfile';
+import { getDeclaredTypeId, getTypeName, resolveTagNode, toReadResult } from './tagValues';
+
+const SERVER_STATE_ID = 2259;
+
+type NodeType = Pick<DataValue, 'typeId' | 'isArray'>;
+
+interface TagPlan {
+  readPlan: ReadPlan;
+  /** The distinct nodes, in the order of readPlan. */
+  nodes: { key: string; tags: DriverTag[] }[];
+  unresolvedResults: [string, ReadResult][];
+}
+
+function planTags(tags: readonly DriverTag[], profile: ServerProfile): TagPlan {
+  const nodesByKey = new Map<string, { key: string; nodeId: NodeId; tags: DriverTag[] }>();
+  const unresolvedResults: TagPlan['unresolvedResults'] = [];
+  for (const tag of tags) {
+    const nodeId = resolveTagNode(tag, profile);
+    if (nodeId instanceof ReasonError) {
+      unresolvedResults.push([tag.id, { quality: 'Bad', reason: nodeId.reason }]);
+      continue;
+    }
+    const key = formatNodeId(nodeId);
+    const node = nodesByKey.get(key) ?? { key, nodeId, tags: [] };
+    node.tags.push(tag);
+    nodesByKey.set(key, node);
+  }
+  const nodes = [...nodesByKey.values()];
+  // With nothing to read, the server's state proves the connection and keeps the session alive.
+  const nodeIds =
+    nodes.length > 0 ? nodes.map(({ nodeId }) => nodeId) : [createNumericNodeId(SERVER_STATE_ID)];
+  const attributes = nodeIds.map((nodeId) => ({ nodeId, attributeId: ATTRIBUTE_ID.value }));
+  return { readPlan: new ReadPlan(attributes, profile.maxNodesPerRead), nodes, unresolvedResults };
+}
+
+function toWriteOutcome(statusCode: number): WriteOutcome {
+  const quality = getStatusQuality(statusCode);
+  if (quality === 'Uncertain' || getStatusClass(statusCode) === 'unknownResult') {
+    return { result: 'Unconfirmed', reason: { key: 'faults.notConfirmed' } };
+  }
+  return quality === 'Good'
+    ? { result: 'Confirmed' }
+    : { result: 'Refused', reason: describeStatus(statusCode) };
+}
+
+export class TagAccess {
+  private readonly plans = new WeakMap<readonly DriverTag[], TagPlan>();
+  /** Servers refuse a write whose Variant type differs from the node's, even if the value fits. */
+  private readonly lastReadTypes = new Map<string, NodeType>();
+
+  constructor(
+    private readonly channel: SecureChannel,
+    readonly profile: ServerProfile,
+  ) {}
+
+  async read(tags: readonly DriverTag[]): Promise<ReadBatch> {
+    const plan = this.plans.get(tags) ?? planTags(tags, this.profile);
+    this.plans.set(tags, plan);
+    const { dataValues, requestCount } = await plan.readPlan.execute(this.channel);
+    const results = new Map(plan.unresolvedResults);
+    plan.nodes.forEach((node, index) => {
+      const dataValue = dataValues[index]!;
+      if (dataValue.typeId !== 0) this.lastReadTypes.set(node.key, dataValue);
+      for (const tag of node.tags) results.set(tag.id, toReadResult(dataValue, tag.dataType));
+    });
+    return { results, requestCount };
+  }
+
+  /** Runs inside performWrite, which turns a thrown error into an outcome. */
+  async write(tag: DriverTag, value: RawValue, options: WriteOptions): Promise<WriteOutcome> {
+    const nodeId = resolveTagNode(tag, this.profile);
+    if (nodeId instanceof ReasonError) throw nodeId;
+    const nodeType = this.lastReadTypes.get(formatNodeId(nodeId)) ?? (await this.readType(nodeId));
+    const dataType = BUILT_IN_TYPES[nodeType.typeId]?.dataType;
+    if (!dataType || nodeType.isArray) {
+      const params = { serverType: getTypeName(nodeType), dataType: tag.dataType };
+      return { result: 'Refused', reason: { key: 'opcUa.value.wrongType', params } };
+    }
+    assertValueFits(value, dataType);
+    const request = createWriteRequest(nodeId, nodeType.typeId, value);
+    try {
+      return toWriteOutcome(await this.channel.send(request, { write: options }));
+    } catch (error) {
+      // An aborted response says nothing about the request.
+      if (!(error instanceof StatusError) || error.isResponseAborted) throw error;
+      return toWriteOutcome(error.statusCode);
+    }
+  }
+
+  /** A node that is write-only or has no value yet still declares its type. */
+  private async readType(nodeId: NodeId): Promise<NodeType> {
+    const attributes = [ATTRIBUTE_ID.value, ATTRIBUTE_ID.dataType].map((attributeId) => ({
+      nodeId,
+      attributeId,
+    }));
+    const plan = new ReadPlan(attributes, this.profile.maxNodesPerRead);
+    const { dataValues } = await plan.execute(this.channel, { isPriority: true });
+    const [current, declared] = dataValues as [DataValue, DataValue];
+    const typeId = current.typeId || getDeclaredTypeId(declared);
+    if (!typeId && getStatusQuality(current.statusCode) === 'Bad') {
+      throw new StatusError(current.statusCode, `type of ${formatNodeId(nodeId)} is unknown`);
+    }
+    const nodeType = { typeId: typeId ?? 0, isArray: current.isArray };
+    if (typeId) this.lastReadTypes.set(formatNodeId(nodeId), nodeType);
+    return nodeType;
+  }
+}
