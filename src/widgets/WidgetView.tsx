@@ -28,6 +28,8 @@ export interface WidgetViewProps {
   scale: number;
   /** The part of the panel to draw, in panel pixels. Omit it for a widget that fits the screen. */
   visibleRect?: Rect;
+  /** A screen reader's double tap, which reaches no touch handler. */
+  onActivate?(widget: Widget): void;
 }
 
 /** The part of a widget's content that no tag value changes. */
@@ -71,7 +73,7 @@ function createStaticContent(
 }
 
 export const WidgetView = memo(function WidgetView(props: WidgetViewProps): ReactElement {
-  const { widget, panelBackground, scale, visibleRect } = props;
+  const { widget, panelBackground, scale, visibleRect, onActivate } = props;
   const source = useWidgetDataSource();
   const translate = useTranslation().t as Translate;
   const { Component, frame, role } = getComponentEntry(widget.type);
@@ -106,6 +108,8 @@ export const WidgetView = memo(function WidgetView(props: WidgetViewProps): Reac
       role={role}
       aria-label={createAccessibilityLabel(caption, valueWithUnit, reading, translate)}
       aria-checked={switchState && (switchState === 'neither' ? 'mixed' : switchState === 'on')}
+      accessibilityActions={onActivate && [{ name: 'activate' }]}
+      onAccessibilityAction={onActivate && (() => onActivate(widget))}
       style={{ width: widget.w * scale, height: widget.h * scale }}
     >
       <DrawingContext value={surface}>
