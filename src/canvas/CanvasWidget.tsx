@@ -1,12 +1,10 @@
 // One widget on the canvas. It follows its own preview rectangle, and draws nothing while off screen.
 import { useMemo, useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { intersectRects, type Rect } from '../domain/geometry';
 import type { Observable } from '../domain/observable';
 import type { Widget } from '../widgets/definitions';
 import { WidgetView } from '../widgets/WidgetView';
-
-export type GetWidgetAccessibility = (widget: Widget) => AccessibilityProps | undefined;
 
 export interface CanvasWidgetProps {
   widget: Widget;
@@ -15,11 +13,12 @@ export interface CanvasWidgetProps {
   /** The screen, in panel pixels. */
   visibleRect: Rect;
   previewRects: Observable<ReadonlyMap<string, Rect>>;
-  getAccessibility?: GetWidgetAccessibility;
+  /** A screen reader's double tap. */
+  onActivate?(widget: Widget): void;
 }
 
 export function CanvasWidget(props: CanvasWidgetProps): ReactElement | null {
-  const { widget, panelBackground, zoom, visibleRect, previewRects, getAccessibility } = props;
+  const { widget, panelBackground, zoom, visibleRect, previewRects, onActivate } = props;
   const previewRect = useSyncExternalStore(previewRects.subscribe, () =>
     previewRects.get().get(widget.id),
   );
@@ -35,12 +34,12 @@ export function CanvasWidget(props: CanvasWidgetProps): ReactElement | null {
     <View
       collapsable={false}
       style={[styles.frame, { left: x * zoom, top: y * zoom }]}
-      {...getAccessibility?.(widget)}
     >
       <WidgetView
         widget={isRedrawn ? previewWidget : widget}
         panelBackground={panelBackground}
         scale={zoom}
+        onActivate={onActivate}
         visibleRect={isOversized ? visibleRect : undefined}
       />
     </View>

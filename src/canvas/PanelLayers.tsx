@@ -13,7 +13,7 @@ import { WidgetLayer } from './WidgetLayer';
 
 export interface PanelLayersProps extends Pick<
   CanvasWidgetProps,
-  'previewRects' | 'getAccessibility'
+  'previewRects' | 'onActivate'
 > {
   panel: Panel;
   controller: ViewportController;

@@ -1,13 +1,12 @@
 // The route of a panel. Its mode and panel are route parameters, so a change of either keeps the
 // screen, and with it the canvas and the running session.
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { findPanel, findStartPanel } from '../../domain/documentQueries';
-import { useAppServices } from '../../hooks/useAppServices';
 import { useProjectDocument } from '../../hooks/useProjectDocument';
 import type { ScreenProps } from '../../navigation/routes';
 import { PanelWorkspace } from './PanelWorkspace';
@@ -15,7 +14,6 @@ import { PanelWorkspace } from './PanelWorkspace';
 export function PanelScreen({ route, navigation }: ScreenProps<'Panel'>): ReactElement {
   const { projectId, panelId, mode } = route.params;
   const { t } = useTranslation();
-  const { projects } = useAppServices();
   const document = useProjectDocument(projectId);
   const panel = document && (panelId ? findPanel(document, panelId) : findStartPanel(document));
   const openPanel = useCallback(
@@ -23,9 +21,6 @@ export function PanelScreen({ route, navigation }: ScreenProps<'Panel'>): ReactE
     [navigation],
   );
   const goBack = useCallback(() => navigation.goBack(), [navigation]);
-
-  // Saves on leaving the mode, the panel or the screen.
-  useEffect(() => () => void projects.flush(), [projects, mode, panelId]);
 
   if (!document || !panel) {
     return (

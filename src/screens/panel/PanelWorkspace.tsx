@@ -48,7 +48,7 @@ export function PanelWorkspace({ isEditing, ...props }: PanelWorkspaceProps): Re
           isInForeground={isAppActive && isFocused}
           overlay={slots.canvasOverlay}
           onTouchStart={slots.onTouchStart}
-          getAccessibility={runMode.getWidgetAccessibility}
+          onActivate={runMode.activateWidget}
         />
         {slots.rightPane}
       </View>

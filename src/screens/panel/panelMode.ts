@@ -15,7 +15,7 @@ export interface PanelModeContext {
   viewportController: ViewportController;
   /** Rectangles by widget id that replace the stored ones during a drag. Only those widgets render. */
   previewRects: MutableObservable<ReadonlyMap<string, Rect>>;
-  /** Goes to the other mode, after saving. */
+  /** Goes to the other mode. Like any navigation, it saves. */
   toggleMode(): void;
   openPanel(panelId: string): void;
   goBack(): void;

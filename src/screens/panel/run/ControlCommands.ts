@@ -1,4 +1,5 @@
 // What operating a widget does, whether by touch or by screen reader: its guards, dialogs and writes.
+import type { Clock } from '../../../domain/clock';
 import type { TagEntry, TagIndex } from '../../../domain/documentQueries';
 import type { Point } from '../../../domain/geometry';
 import type { Message } from '../../../domain/message';
@@ -17,6 +18,8 @@ import type { Haptics } from '../../../services/devicePorts';
 import { getWidgetDefinition, type Widget } from '../../../widgets/definitions';
 import { getDataKind, type ControlAction } from '../../../widgets/widgetDefinition';
 import { requiresConfirmation, resolveControlAction } from '../../../widgets/widgetOperations';
+
+export const DOUBLE_TAP_GUARD_MS = 300;
 
 /** A widget and the tag that it writes to. */
 export interface Control extends TagEntry {
@@ -49,9 +52,11 @@ export interface ControlOutputs {
 export class ControlCommands {
   readonly entry = createObservable<Entry | null>(null);
   readonly confirmation = createObservable<Confirmation | null>(null);
+  private uncoveredAtMs = -Infinity;
 
   constructor(
     readonly session: RuntimeSession,
+    private readonly clock: Clock,
     private readonly tagIndex: TagIndex,
     private readonly outputs: ControlOutputs,
   ) {}
@@ -75,6 +80,11 @@ export class ControlCommands {
     return this.session.getWriteBlockReason(tagId, guards);
   }
 
+  /** The second half of a double tap on "Write" or on a link would land on whatever is behind it. */
+  isDoubleTapGuardActive(): boolean {
+    return this.clock.getMonotonicMs() - this.uncoveredAtMs < DOUBLE_TAP_GUARD_MS;
+  }
+
   refuse(reason: Message): void {
     this.outputs.haptics.play('error');
     this.outputs.showMessage(reason);
@@ -89,6 +99,7 @@ export class ControlCommands {
       if (!this.explainQuality(widget)) this.refuse(action.reason);
     } else if (action.kind === 'navigate') {
       this.outputs.haptics.play('press');
+      this.startDoubleTapGuard();
       this.outputs.openPanel(action.targetPanelId);
     } else {
       const control = this.beginOperation(widget);
@@ -124,7 +135,9 @@ export class ControlCommands {
   /** The sheet stays open, with what was typed, unless the value was sent. */
   async submitEntry(entry: Entry, value: DisplayValue): Promise<void> {
     const outcome = await this.write(entry, value);
-    if (outcome && outcome.result !== 'Refused' && this.entry.get() === entry) this.entry.set(null);
+    if (!outcome || outcome.result === 'Refused' || this.entry.get() !== entry) return;
+    this.startDoubleTapGuard();
+    this.entry.set(null);
   }
 
   /** What the user was about to confirm may no longer be true of the machine. */
@@ -138,6 +151,10 @@ export class ControlCommands {
   closeSheets(): void {
     this.confirmation.get()?.answer(false);
     this.entry.set(null);
+  }
+
+  private startDoubleTapGuard(): void {
+    this.uncoveredAtMs = this.clock.getMonotonicMs();
   }
 
   private findControl(widget: Widget): Control | null {
@@ -224,6 +241,7 @@ export class ControlCommands {
       });
       const answer = (isConfirmed: boolean): void => {
         unsubscribe();
+        this.startDoubleTapGuard();
         this.confirmation.set(null);
         resolve(isConfirmed);
       };

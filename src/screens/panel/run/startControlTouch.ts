@@ -134,7 +134,7 @@ export function startControlTouch(
 ): TouchSession | null {
   const { commands, statuses } = context;
   const widget = findTouchedWidget(context.widgets, touch.panelPoint);
-  if (!widget) return null;
+  if (!widget || (isControl(widget) && commands.isDoubleTapGuardActive())) return null;
   if (isControl(widget) && isTooSmall(widget, context.zoom)) {
     return createTapSession(() => commands.refuse({ key: 'run.zoomIn' }));
   }

@@ -15,7 +15,7 @@ export function useControlCommands(
   { document: { connections }, panel, openPanel }: PanelModeContext,
 ): ControlCommands | null {
   const { i18n } = useTranslation();
-  const { feedback, haptics, isActive } = useAppServices();
+  const { clock, feedback, haptics, isActive } = useAppServices();
 
   const formatText = useMemo(
     () => (message: Message, subject?: string) => {
@@ -27,13 +27,13 @@ export function useControlCommands(
   const commands = useMemo(
     () =>
       session &&
-      new ControlCommands(session, indexTags(connections), {
+      new ControlCommands(session, clock, indexTags(connections), {
         haptics,
         openPanel,
         showMessage: (message, subject) =>
           feedback.showToast(formatText(message, subject), 'warning'),
       }),
-    [connections, feedback, formatText, haptics, openPanel, session],
+    [clock, connections, feedback, formatText, haptics, openPanel, session],
   );
 
   useEffect(

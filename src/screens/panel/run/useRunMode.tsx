@@ -1,12 +1,11 @@
 // Run mode: the session, its live data, and what surrounds the canvas while a panel runs.
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GetWidgetAccessibility } from '../../../canvas/CanvasWidget';
 import { Button } from '../../../components/Button';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useCopyExample } from '../../../hooks/useCopyExample';
 import { useSetting } from '../../../hooks/useSetting';
-import { getWidgetDefinition } from '../../../widgets/definitions';
+import type { Widget } from '../../../widgets/definitions';
 import type { LiveWidgetData } from '../../../widgets/WidgetDataSource';
 import type { PanelModeContext, PanelModeSlots } from '../panelMode';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -23,7 +22,7 @@ import { WidgetStatuses } from './WidgetStatuses';
 
 interface RunMode extends PanelModeSlots {
   liveData: LiveWidgetData | undefined;
-  getWidgetAccessibility: GetWidgetAccessibility;
+  activateWidget: ((widget: Widget) => void) | undefined;
 }
 
 export function useRunMode(context: PanelModeContext): RunMode {
@@ -39,20 +38,7 @@ export function useRunMode(context: PanelModeContext): RunMode {
     () => (session ? createLiveWidgetData(session, document, statuses, clock) : undefined),
     [clock, document, session, statuses],
   );
-
-  const getWidgetAccessibility = useCallback<GetWidgetAccessibility>(
-    (widget) => {
-      const { resolveAction } = getWidgetDefinition(widget.type);
-      if (!commands || !resolveAction) return undefined;
-      return {
-        accessible: true,
-        role: 'button',
-        accessibilityActions: [{ name: 'activate' }],
-        onAccessibilityAction: () => commands.activate(widget),
-      };
-    },
-    [commands],
-  );
+  const activateWidget = useMemo(() => commands?.activate.bind(commands), [commands]);
 
   async function openDesigner(): Promise<void> {
     if (!document.project.isExample) return context.toggleMode();
@@ -66,7 +52,7 @@ export function useRunMode(context: PanelModeContext): RunMode {
 
   return {
     liveData,
-    getWidgetAccessibility,
+    activateWidget,
     header: (
       <RunHeader onBack={context.goBack} banner={session && <ConnectionBanner session={session} />}>
         {document.panels.length > 1 && (
