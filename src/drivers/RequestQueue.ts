@@ -109,6 +109,8 @@ export class RequestQueue<Response> {
     );
     this.outstandingEntries.set(id, { ...entry, cancelTimer });
     write?.onSent?.();
+    // The owner may have closed the queue from inside send().
+    if (this.failure) this.rejectAll(this.failure);
   }
 
   private fail(error: ConnectionError): void {
