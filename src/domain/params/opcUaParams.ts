@@ -53,10 +53,10 @@ const ENDPOINT_URL = /^(?:opc\.tcp:\/\/)?(?:\[([^\]]+)\]|([^\s:/[\]]+))(?::(\d+)
 /** The scheme and the port may be left out. The caller validates the host and the port's range. */
 export function parseEndpointUrl(
   text: string,
-): { host: string; port: number; endpointUrl: string } | null {
+): { host: string; port: number; path: string; endpointUrl: string } | null {
   const match = ENDPOINT_URL.exec(text.trim());
   if (!match) return null;
   const [, ipv6Host, namedHost = '', portText, path = ''] = match;
   const address = { host: ipv6Host ?? namedHost, port: Number(portText ?? OPC_UA_DEFAULT_PORT) };
-  return { ...address, endpointUrl: `opc.tcp://${formatHostAndPort(address)}${path}` };
+  return { ...address, path, endpointUrl: `opc.tcp://${formatHostAndPort(address)}${path}` };
 }
