@@ -61,6 +61,8 @@ interface Attempt {
 export class ConnectionSupervisor {
   readonly status = createObservable(DISCONNECTED);
   readonly scans = createEmitter<Scan>();
+  /** Emitted before the status becomes Connected, so that a release precedes any other write. */
+  readonly firstResponses = createEmitter();
   /** The sequence of the scan that started last. A higher one reads the device as it is now. */
   scanSequence = 0;
   private readonly demands = new Map<Lease, { tags: readonly DriverTag[]; pollMs: number }>();
@@ -225,9 +227,12 @@ export class ConnectionSupervisor {
         takeSequence: () => (this.scanSequence += 1),
         onFailure,
         onScan: (scan) => {
-          attempt.hasResponded = true;
-          this.failureCount = 0;
-          this.setStatus('Connected', null);
+          if (!attempt.hasResponded) {
+            attempt.hasResponded = true;
+            this.failureCount = 0;
+            this.firstResponses.emit();
+            if (this.attempt === attempt) this.setStatus('Connected', null);
+          }
           if (this.isConnected) this.scans.emit(scan);
         },
       }),

@@ -57,6 +57,7 @@ export class Press {
     this.lease = this.supervisor.openLease();
     this.cleanups = [
       this.supervisor.status.subscribe(() => this.applyStatus()),
+      this.supervisor.firstResponses.subscribe(() => this.applyStatus()),
       this.supervisor.deferClose(),
     ];
     this.finished = new Promise((resolve) => (this.resolveFinished = resolve));
