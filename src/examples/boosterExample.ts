@@ -16,7 +16,7 @@ function addOverview(builder: ExampleBuilder, tags: Tags, t: TFunction): void {
   );
   add('rectangle', [...full, 48, 180]);
   add('pipe', [152, 120, 138, 46], { shape: 'bypass', rotation: 180 }, tags.P102_Running);
-  add('pipe', [152, 120, 80, 58], { shape: 'bypass' }, tags.P101_Running);
+  add('pipe', [152, 120, 80, 61], { shape: 'bypass' }, tags.P101_Running);
   add('pipe', [116, 47, 130, 16], {}, tags.V201_Open);
   add('pipe', [261, 97, 130, 16], {}, tags.V201_Open);
   add(
@@ -26,10 +26,7 @@ function addOverview(builder: ExampleBuilder, tags: Tags, t: TFunction): void {
       caption: t('examples.booster.level'),
       isCaptionVisible: false,
       unit: t('examples.booster.levelUnit'),
-      thresholds: [
-        { value: 85, direction: 'above', color: AMBER },
-        { value: 25, direction: 'below', color: AMBER },
-      ],
+      thresholds: [{ value: 85, direction: 'above', color: AMBER }],
     },
     tags.Level,
   );

@@ -67,14 +67,12 @@ function addEnergy(builder: ExampleBuilder, tags: Tags, t: TFunction): void {
 function addHeating(builder: ExampleBuilder, tags: Tags, t: TFunction): void {
   const add = builder.addPanel('heating', t('examples.house.heating'));
   add('rectangle', [...full, 48, 164]);
-  add('pipe', [72, 208, 92, 16], {}, tags.Heating);
-  add('pipe', [32, 248, 184, 16], {}, tags.Heating);
-  add('pipe', [32, 40, 92, 103], { shape: 'elbow', rotation: 270 }, tags.Heating);
+  add('pipe', [28, 250, 92, 92], { shape: 'bypass', rotation: 270 }, tags.Heating);
   add('fan', [52, 112, 68, 80], { caption: t('examples.house.heatPump') }, tags.Heating);
   add('pump', [164, 104, 68, 80], { caption: t('examples.house.pump') }, tags.Heating);
   add(
     'tank',
-    [276, 82, 64, 140],
+    [276, 82, 64, 132],
     { caption: t('examples.house.supply'), isCaptionVisible: false, max: 60 },
     tags.Supply_Temp,
   );
@@ -95,7 +93,7 @@ function addHeating(builder: ExampleBuilder, tags: Tags, t: TFunction): void {
   add(
     'trend',
     [...full, 300, 176],
-    { min: 14, max: 26, windowSeconds: 60 },
+    { min: 16, max: 24, windowSeconds: 60 },
     { series1: tags.Room, series2: tags.Setpoint },
   );
   add(

@@ -17,7 +17,7 @@ import {
 } from './reading/describeReading';
 import { createSampleValue } from './reading/sampleValues';
 import { useWidgetReading } from './reading/useWidgetReading';
-import type { FrameKind, WidgetContent } from './widgetComponent';
+import type { WidgetContent } from './widgetComponent';
 import { useWidgetDataSource } from './WidgetDataContext';
 import type { WidgetDataSource } from './WidgetDataSource';
 import { getWidgetCaption, getWidgetUnit } from './widgetOperations';
@@ -35,13 +35,13 @@ export interface WidgetViewProps {
 /** The part of a widget's content that no tag value changes. */
 function createStaticContent(
   widget: Widget,
-  frame: FrameKind,
   panelBackground: string,
   source: WidgetDataSource,
   translate: Translate,
 ): Omit<WidgetContent, 'reading' | 'valueText'> {
   const { props, bindings, w, h } = widget;
   const definition = getWidgetDefinition(widget.type);
+  const { frame, captionFraction } = getComponentEntry(widget.type);
   const tagId = bindings.value ?? bindings.write;
   const tag = tagId ? source.getTag(tagId) : undefined;
   const panelName =
@@ -54,6 +54,7 @@ function createStaticContent(
     ? layoutCard(widget, detailScale, {
         hasCaption: props.isCaptionVisible,
         allowsRow: frame === 'card',
+        captionFraction,
       })
     : { detailScale, body: { x: 0, y: 0, w, h } };
   const background =
@@ -79,8 +80,8 @@ export const WidgetView = memo(function WidgetView(props: WidgetViewProps): Reac
   const { Component, frame, role } = getComponentEntry(widget.type);
 
   const staticContent = useMemo(
-    () => createStaticContent(widget, frame, panelBackground, source, translate),
-    [widget, frame, panelBackground, source, translate],
+    () => createStaticContent(widget, panelBackground, source, translate),
+    [widget, panelBackground, source, translate],
   );
   const { caption, unit } = staticContent;
   const sampleValue = useMemo(

@@ -5,6 +5,11 @@ import type { ControlAction, ControlInput, DataKind } from './widgetDefinition';
 
 export type OnOffState = 'on' | 'off' | 'neither';
 
+export const UNKNOWN_STATE_REFUSAL: ControlAction = {
+  kind: 'refuse',
+  reason: { key: 'widgets.refusals.stateUnknown' },
+};
+
 export function getOnOffState(value: DisplayValue, { onValue, offValue }: OnOffValues): OnOffState {
   if (value === true || value === onValue) return 'on';
   return value === false || value === offValue ? 'off' : 'neither';
@@ -19,9 +24,7 @@ export function resolveToggleAction(
   props: OnOffValues,
   { value, writeKind }: ControlInput,
 ): ControlAction {
-  if (value?.quality !== 'Good') {
-    return { kind: 'refuse', reason: { key: 'widgets.refusals.stateUnknown' } };
-  }
+  if (value?.quality !== 'Good') return UNKNOWN_STATE_REFUSAL;
   const state = getOnOffState(value.value, props);
   if (state === 'neither') {
     const params = { value: String(value.value) };

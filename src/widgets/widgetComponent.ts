@@ -35,4 +35,6 @@ export interface ComponentEntry<Type extends WidgetType> {
   Component: ComponentType<WidgetComponentProps<Type>>;
   frame: FrameKind;
   role: Role;
+  /** The caption's share of the width, if the component draws beside it. */
+  captionFraction?: number;
 }

@@ -63,7 +63,7 @@ export const examples = {
     solar: 'Solar',
     supply: 'Supply water',
     title: 'Home energy',
-    window: 'Open window',
+    window: 'Window',
   },
   tour: {
     actual: 'Actual value',

@@ -49,9 +49,9 @@ export function DialGauge(content: WidgetComponentProps<'dialGauge'>): ReactElem
     unit,
   } = content;
   const { scale } = useContext(DrawingContext);
-  const radius = Math.min(body.w / 2.5, body.h / 2.14);
+  const radius = Math.min(body.w / 2.5, body.h / 2.2);
   const centerX = body.x + body.w / 2;
-  const centerY = body.y + body.h / 2 + radius * 0.22;
+  const centerY = body.y + body.h / 2 + radius * 0.18;
   const isDetailed = radius * scale >= MIN_DETAILED_SCREEN_RADIUS;
 
   const face = useMemo(() => {

@@ -26,7 +26,9 @@ export function ButtonFace({ content, isFilled, icon, detail }: ButtonFaceProps)
   const face = reading.isPressed ? insetRect(body, 1.5) : body;
   const iconSize = icon ? Math.min(20 * Math.max(1, detailScale), body.w / 4, body.h * 0.8) : 0;
   const textRect = insetRect(body, Math.min(8, body.w / 10), body.h / 12);
-  const textWidth = textRect.w - iconSize * 0.7;
+  const textWidth = textRect.w - iconSize * 0.85;
+  const blockHeight = detail ? Math.min(textRect.h, fontSize * 2.5) : textRect.h;
+  const blockY = (body.h - blockHeight) / 2;
 
   return (
     <>
@@ -39,7 +41,8 @@ export function ButtonFace({ content, isFilled, icon, detail }: ButtonFaceProps)
       <FittedText
         {...textRect}
         w={textWidth}
-        h={textRect.h * (detail ? 0.62 : 1)}
+        y={blockY}
+        h={blockHeight * (detail ? 0.6 : 1)}
         text={caption}
         color={color}
         maxFontSize={fontSize}
@@ -50,11 +53,11 @@ export function ButtonFace({ content, isFilled, icon, detail }: ButtonFaceProps)
       {detail ? (
         <FittedText
           {...textRect}
-          y={textRect.y + textRect.h * 0.55}
-          h={textRect.h * 0.38}
+          y={blockY + blockHeight * 0.6}
+          h={blockHeight * 0.4}
           text={detail}
           color={color}
-          maxFontSize={fontSize * 0.75}
+          maxFontSize={fontSize * 0.8}
           align="center"
         />
       ) : null}

@@ -25,6 +25,8 @@ export interface SymbolStyle {
 interface EquipmentProps {
   content: EquipmentContent;
   drawSymbol(style: SymbolStyle): ReactNode;
+  /** How far the symbol reaches below its center, in symbol units. */
+  bottomExtent?: number;
 }
 
 function createSymbolStyle({ widget: { props }, reading, palette }: EquipmentContent): SymbolStyle {
@@ -50,7 +52,11 @@ function createSymbolStyle({ widget: { props }, reading, palette }: EquipmentCon
   };
 }
 
-export function Equipment({ content, drawSymbol }: EquipmentProps): ReactElement {
+export function Equipment({
+  content,
+  drawSymbol,
+  bottomExtent = 28,
+}: EquipmentProps): ReactElement {
   const {
     widget: { props, w, h },
     reading,
@@ -68,6 +74,9 @@ export function Equipment({ content, drawSymbol }: EquipmentProps): ReactElement
   const labelHeight = Math.min(fontSize * (16 / 11.5), h / 2);
   const symbolHeight = hasLabel ? h - labelHeight : h;
   const side = Math.min(w, symbolHeight);
+  const labelY = Math.min(h - labelHeight, symbolHeight / 2 + (side * bottomExtent) / SYMBOL_SIDE);
+  // "P-101 7" would read as a name.
+  const stateText = isNeither && reading.quality === 'Good' ? `= ${valueText}` : valueText;
   return (
     <>
       <Drawing {...createSquare(w / 2, symbolHeight / 2, side)}>
@@ -80,9 +89,9 @@ export function Equipment({ content, drawSymbol }: EquipmentProps): ReactElement
       </Drawing>
       {(hasLabel || isNeither) && (
         <SymbolLabel
-          rect={{ x: 0, y: h - labelHeight - side / 16, w, h: labelHeight }}
+          rect={{ x: 0, y: labelY, w, h: labelHeight }}
           caption={hasLabel ? caption : ''}
-          stateText={isFaulted ? translate('widgets.states.fault') : valueText}
+          stateText={isFaulted ? translate('widgets.states.fault') : stateText}
           color={isFaulted ? palette.danger : (props.textColor ?? palette.caption)}
           fontSize={fontSize}
         />

@@ -48,13 +48,14 @@ export function truncateText(text: string, maxWidthEm: number): string {
 function wrapWords(text: string, maxWidthEm: number): string[] {
   return text.split('\n').flatMap((paragraph) => {
     const lines: string[] = [];
-    for (const word of paragraph.split(' ')) {
+    // A line may end after a space, or after an underscore in a tag name.
+    for (const word of paragraph.match(/[^ _]*[ _]|[^ _]+/g) ?? ['']) {
       const lastLine = lines.pop();
       if (lastLine === undefined) lines.push(word);
-      else if (measureText(`${lastLine} ${word}`) <= maxWidthEm) lines.push(`${lastLine} ${word}`);
+      else if (measureText(lastLine + word.trimEnd()) <= maxWidthEm) lines.push(lastLine + word);
       else lines.push(lastLine, word);
     }
-    return lines;
+    return lines.map((line) => line.trimEnd());
   });
 }
 

@@ -56,18 +56,22 @@ export function WidgetFrame({ widget, kind, content, children }: WidgetFrameProp
           strokeWidth={alarmColor ? 2 : 1}
         />
       )}
-      <View style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}>{children}</View>
-      {isBad && <Hatching w={w} h={h} radius={radius} color={palette.hatch} />}
+
       {captionRect && kind !== 'chart' && (
         <FittedText
           {...captionRect}
-          w={captionRect.w - (isBesideCaption ? markers.length * markerSize : 0)}
+          w={Math.min(
+            captionRect.w,
+            isBesideCaption ? w - markerInset - markers.length * markerSize - captionRect.x : w,
+          )}
           text={caption}
           color={palette.caption}
           maxFontSize={CAPTION_FONT_SIZE * detailScale}
           overflow="truncate"
         />
       )}
+      <View style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}>{children}</View>
+      {isBad && <Hatching w={w} h={h} radius={radius} color={palette.hatch} />}
       {isBad && <QuestionBadge {...placeBadge(kind, content)} palette={palette} />}
       {markers.flatMap((marker, index) => {
         const x = w - markerInset - (index + 1) * markerSize;
@@ -82,4 +86,4 @@ export function WidgetFrame({ widget, kind, content, children }: WidgetFrameProp
   );
 }
 
-const styles = StyleSheet.create({ dimmed: { opacity: 0.5 } });
+const styles = StyleSheet.create({ dimmed: { opacity: 0.6 } });

@@ -7,6 +7,7 @@ export const MARKER_SIZE = 16;
 
 const COMPACT_SIZE: Size = { w: 80, h: 60 };
 const MIN_DETAIL_SCALE = 0.7;
+const MIN_GROWTH = 1.25;
 const MIN_STACKED_HEIGHT = 48;
 const MIN_ROW_WIDTH = 144;
 
@@ -17,9 +18,16 @@ export interface WidgetLayout {
   body: Rect;
 }
 
+export interface CardOptions {
+  hasCaption: boolean;
+  allowsRow: boolean;
+  /** The caption's share of the width, if the component draws beside it. */
+  captionFraction?: number;
+}
+
 export function calculateDetailScale({ w, h }: Size, defaultSize: Size): number {
   const growth = Math.min(w / defaultSize.w, h / defaultSize.h);
-  if (growth >= 1) return growth;
+  if (growth >= MIN_GROWTH) return growth;
   return Math.max(MIN_DETAIL_SCALE, Math.min(1, w / COMPACT_SIZE.w, h / COMPACT_SIZE.h));
 }
 
@@ -27,7 +35,7 @@ export function calculateDetailScale({ w, h }: Size, defaultSize: Size): number 
 export function layoutCard(
   { w, h }: Size,
   detailScale: number,
-  { hasCaption, allowsRow }: { hasCaption: boolean; allowsRow: boolean },
+  { hasCaption, allowsRow, captionFraction = 1 }: CardOptions,
 ): WidgetLayout {
   const paddingX = Math.min(12 * detailScale, w / 8);
   const paddingY = Math.min(8 * detailScale, h / 8);
@@ -37,7 +45,7 @@ export function layoutCard(
     const captionHeight = 19 * detailScale;
     return {
       detailScale,
-      captionRect: { ...content, h: captionHeight },
+      captionRect: { ...content, w: content.w * captionFraction, h: captionHeight },
       body: { ...content, y: content.y + captionHeight, h: content.h - captionHeight },
     };
   }

@@ -31,7 +31,9 @@ export function Selector(content: WidgetComponentProps<'selector'>): ReactElemen
     state,
     rect: insetRect({ ...row, x: row.x + index * segmentWidth, w: segmentWidth }, 3),
   }));
-  const activeState = findState(props.states, reading.value);
+  // Only a Good value selects a segment. Any other is written above the row.
+  const activeState =
+    reading.quality === 'Good' ? findState(props.states, reading.value) : undefined;
   const activeSegment = segments.find(({ state }) => state === activeState);
   const activeColor = activeState?.color ?? palette.primary;
   return (
@@ -63,10 +65,10 @@ export function Selector(content: WidgetComponentProps<'selector'>): ReactElemen
       ))}
       {!activeState && (
         <FittedText
-          x={w / 2}
-          y={0}
-          w={w / 2 - 32 * detailScale}
-          h={Math.max(body.y, 12)}
+          x={w * 0.7}
+          y={Math.max(0, body.y - 17 * detailScale)}
+          w={w * 0.3 - 28 * detailScale}
+          h={15 * detailScale}
           text={valueText}
           color={palette.text}
           maxFontSize={12 * detailScale}

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { clamp } from '../../domain/geometry';
 import { createControlBindings } from '../bindingDefinitions';
-import { convertWriteValue } from '../onOffState';
+import { convertWriteValue, UNKNOWN_STATE_REFUSAL } from '../onOffState';
 import { cardFields, confirmationField, createField } from '../propertyFields';
 import { cardProps, controlProps, createStatesSchema } from '../propSchemas';
 import { defineWidget } from '../widgetDefinition';
@@ -45,7 +45,9 @@ export const selectorDefinition = defineWidget(propsSchema, {
       { value: 2, text: translate('widgets.states.auto') },
     ],
   }),
-  resolveAction({ w, props: { states } }, { point, writeKind }) {
+  resolveAction({ w, props: { states } }, { point, value, writeKind }) {
+    // Hatched, the selector shows no segments to aim at.
+    if (!value || value.quality === 'Bad') return UNKNOWN_STATE_REFUSAL;
     const fraction = (point.x - SEGMENT_INSET) / (w - 2 * SEGMENT_INSET);
     const index = clamp(Math.floor(fraction * states.length), 0, states.length - 1);
     const state = states[index];

@@ -28,10 +28,10 @@ export function Slider(content: WidgetComponentProps<'slider'>): ReactElement | 
   if (typeof reading.value !== 'number') return null;
   const { value, dragValue } = reading;
   const color = props.fillColor ?? palette.fill;
-  const hasLabels = body.h >= 40 * detailScale;
+  const hasLabels = !captionRect || body.h >= 40 * detailScale;
   const labelHeight = hasLabels ? 12 * detailScale : 0;
   const centerY = body.y + (body.h - labelHeight) / 2 + detailScale;
-  const thumbSize = Math.min(24 * detailScale, body.h, 2 * TRACK_INSET);
+  const thumbSize = Math.min(24 * detailScale, body.h - labelHeight, 2 * TRACK_INSET);
   const track = {
     x: TRACK_INSET,
     y: centerY - thumbSize / 6,
@@ -57,9 +57,9 @@ export function Slider(content: WidgetComponentProps<'slider'>): ReactElement | 
         rect={
           captionRect
             ? {
-                x: w * 0.6,
+                x: captionRect.x + captionRect.w,
                 y: captionRect.y - detailScale,
-                w: w * 0.4 - body.x - markerWidth,
+                w: body.w - captionRect.w - markerWidth,
                 h: 22 * detailScale,
               }
             : { ...labelRect, x: w / 2 - labelRect.w / 2 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { clamp } from '../../domain/geometry';
 import { createRuleError } from '../../domain/message';
 import { createControlBindings } from '../bindingDefinitions';
+import { UNKNOWN_STATE_REFUSAL } from '../onOffState';
 import {
   cardFields,
   confirmationField,
@@ -54,7 +55,9 @@ export const sliderDefinition = defineWidget(propsSchema, {
     ...cardFields,
     confirmationField,
   ],
-  resolveAction({ w, props: { min, max, step } }, { point }) {
+  resolveAction({ w, props: { min, max, step } }, { point, value }) {
+    // Hatched, the slider shows no track to aim at.
+    if (!value || value.quality === 'Bad') return UNKNOWN_STATE_REFUSAL;
     const fraction = (point.x - TRACK_INSET) / (w - 2 * TRACK_INSET);
     if (fraction >= 1) return { kind: 'slide', value: max };
     const steppedValue = min + Math.round((fraction * (max - min)) / step) * step;

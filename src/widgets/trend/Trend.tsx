@@ -54,7 +54,8 @@ export function Trend(content: WidgetComponentProps<'trend'>): ReactElement {
       source.decimalSeparator,
     ),
   );
-  const axisWidth = props.areAxesVisible
+  const hasAxes = props.areAxesVisible && body.h >= labelHeight * 5;
+  const axisWidth = hasAxes
     ? Math.min(Math.max(...valueLabels.map(measureText)) * fontSize + 6, body.w / 3)
     : 0;
   const headerRect = captionRect ?? { ...body, h: props.isLegendVisible ? 19 * detailScale : 0 };
@@ -63,7 +64,7 @@ export function Trend(content: WidgetComponentProps<'trend'>): ReactElement {
     x: body.x + axisWidth,
     y: plotY,
     w: body.w - axisWidth,
-    h: Math.max(1, body.y + body.h - plotY - (props.areAxesVisible ? labelHeight + 4 : 2)),
+    h: Math.max(1, body.y + body.h - plotY - (hasAxes ? labelHeight + 4 : 2)),
   };
   const gridPath = AXIS_FRACTIONS.map(
     (fraction) => `M${plot.x} ${plot.y + plot.h * fraction}h${plot.w}`,
@@ -99,7 +100,7 @@ export function Trend(content: WidgetComponentProps<'trend'>): ReactElement {
           );
         })}
       </Drawing>
-      {props.areAxesVisible &&
+      {hasAxes &&
         AXIS_FRACTIONS.flatMap((fraction, index) => [
           <FittedText
             key={`value${index}`}

@@ -10,5 +10,6 @@ function drawValve({ bodyProps, transform }: SymbolStyle): ReactNode {
 }
 
 export function Valve(content: EquipmentContent): ReactElement {
-  return <Equipment content={content} drawSymbol={drawValve} />;
+  const bottomExtent = content.widget.props.rotation === 0 ? 15 : undefined;
+  return <Equipment content={content} drawSymbol={drawValve} bottomExtent={bottomExtent} />;
 }
