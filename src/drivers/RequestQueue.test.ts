@@ -59,3 +59,27 @@ test('a closed queue refuses later requests', async () => {
   await expect(enqueue(1)).rejects.toMatchObject({ kind: 'transport' });
   expect(sentIds).toEqual([]);
 });
+
+test('at most maxOutstandingCount requests are outstanding', () => {
+  const { queue, sentIds, enqueue } = createQueue();
+  queue.maxOutstandingCount = 2;
+  [1, 2, 3, 4].forEach((id) => enqueue(id));
+  queue.resolve(2, null);
+  expect(sentIds).toEqual([1, 2, 3]);
+});
+
+test('a timeout rejects every request, fails once and leaves no timer', async () => {
+  const { clock, onFailure, queue, sentIds, enqueue } = createQueue();
+  queue.maxOutstandingCount = 2;
+  const outcomes = Promise.allSettled([enqueue(1), enqueue(2), enqueue(3, { write: {} })]);
+  await clock.advance(5000);
+  expect((await outcomes).map(({ reason }) => reason.kind)).toEqual(Array(3).fill('timeout'));
+  expect([sentIds, onFailure.mock.calls.length, clock.timerCount]).toEqual([[1, 2], 1, 0]);
+});
+
+test('a queue that is closed from inside send() rejects that request', async () => {
+  const { clock, queue } = createQueue();
+  const send = () => (queue.rejectAll(createClosedError()), 1);
+  await expect(queue.enqueue({ send })).rejects.toMatchObject({ kind: 'transport' });
+  expect(clock.timerCount).toBe(0);
+});
