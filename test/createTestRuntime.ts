@@ -6,6 +6,7 @@ import type { ConnectionInput } from '../src/domain/connection';
 import { createObservable } from '../src/domain/observable';
 import type { Tag } from '../src/domain/tag';
 import { createRuntime } from '../src/runtime/createRuntime';
+import type { RuntimeDependencies } from '../src/runtime/runtime';
 import type { SessionEvent } from '../src/runtime/runtimeSession';
 import {
   buildConnection,
@@ -17,7 +18,10 @@ import {
 import { FakeClock } from './FakeClock';
 import { FakeDevice } from './FakeDriver';
 
-export function createTestRuntime(deviceState = createMemoryDeviceState()) {
+export function createTestRuntime(
+  deviceState = createMemoryDeviceState(),
+  eventLog?: RuntimeDependencies['eventLog'],
+) {
   const clock = new FakeClock();
   const device = new FakeDevice();
   /** Answers on port 503. */
@@ -29,6 +33,7 @@ export function createTestRuntime(deviceState = createMemoryDeviceState()) {
     isOnline,
     isActive,
     deviceState,
+    eventLog,
     createId: randomUUID,
     createDriver: (connection, listener) =>
       (connection.port === 503 ? otherDevice : device).createDriver(connection, listener),

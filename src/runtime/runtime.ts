@@ -16,6 +16,7 @@ import type {
   WriteOutcome,
 } from '../drivers/driver';
 import type { ConnectionReport, ConnectionStatus } from './connectionStatus';
+import type { EventLog } from './eventLog';
 import type { PendingRelease, RuntimeSession } from './runtimeSession';
 import type { Simulation } from './simulation/simulation';
 import type { TagValueSource } from './tagValue';
@@ -32,6 +33,8 @@ export interface RuntimeDependencies {
   isActive: Observable<boolean>;
   deviceState: DeviceState;
   createId: CreateId;
+  /** Without one, events are emitted but not stored. */
+  eventLog?: Pick<EventLog, 'appendEvents'>;
 }
 
 export interface SessionOptions {

@@ -3,12 +3,15 @@ import type { Message } from '../domain/message';
 import type { Observable } from '../domain/observable';
 import type { ProjectDocument } from '../domain/projectDocument';
 import type { WriteOutcome } from '../drivers/driver';
+import type { AlarmMonitor } from './alarms/alarmMonitor';
 import type { ScanStatistics, SessionConnection } from './connectionStatus';
 import type { DisplayValue, TagValueSource, TrendSample } from './tagValue';
 
 export interface WriteGuards {
   /** The widget's `enable` binding as it is: absent permits, null (its tag is gone) refuses. */
   enableTagId?: string | null;
+  /** For a toggle: the tag whose value it inverts, which must still be Good when the write is sent. */
+  stateTagId?: string | null;
 }
 
 export interface WriteRequest extends WriteGuards {
@@ -29,18 +32,6 @@ export type WriteCheck =
       value: DisplayValue;
       adjustment: 'none' | 'rounded' | 'clamped';
     };
-
-/** For a numeric tag, in displayed units. Without them, 0 is off and 1 is written for on. */
-export interface StateValues {
-  onValue?: number;
-  offValue?: number;
-}
-
-export interface ToggleRequest extends WriteGuards, StateValues {
-  tagId: string;
-  /** The tag whose Good value is inverted. Default: tagId. Null (its tag is gone) refuses. */
-  readTagId?: string | null;
-}
 
 export interface MomentaryRequest extends WriteGuards {
   tagId: string;
@@ -119,6 +110,9 @@ export interface RuntimeSession extends TagValueSource {
   readonly connections: Observable<readonly SessionConnection[]>;
   readonly openPanelId: Observable<string | null>;
   readonly trends: TrendSource;
+  readonly alarms: AlarmMonitor;
+  /** True while events or alarm states cannot be stored. The run goes on. */
+  readonly hasStorageFault: Observable<boolean>;
   /** Releases of this run that are overdue, for the banner. */
   readonly unconfirmedReleases: Observable<readonly PendingRelease[]>;
   readonly writeBlock: Observable<Message | null>;
@@ -140,7 +134,6 @@ export interface RuntimeSession extends TagValueSource {
   checkWrite(request: WriteRequest): WriteCheck;
   /** Never rejects. Every outcome, also a refusal, is emitted as an event too. */
   writeTag(request: WriteRequest): Promise<WriteOutcome>;
-  toggleTag(request: ToggleRequest): Promise<WriteOutcome>;
   /** One call per finger. The release is written when the last finger on the target lifts. */
   pressMomentary(request: MomentaryRequest): MomentaryPress;
   /** A press and its release, with the minimum hold between them. */

@@ -10,6 +10,7 @@ import { planPolling, type PollPlan } from './planPolling';
 import { RunReporter } from './RunReporter';
 import type { RuntimeDependencies, SessionOptions } from './runtime';
 import type { RuntimeSession, SessionEvent } from './runtimeSession';
+import { SessionJournal } from './SessionJournal';
 import { TagPoller, type PollerDependencies } from './TagPoller';
 import { TrendRecorder } from './TrendRecorder';
 import { LateWriteWatcher } from './writes/LateWriteWatcher';
@@ -58,10 +59,13 @@ export function startSession(
     onChange() {
       checkHeldButtons();
       publishConnections();
+      if (!isStopped) journal.update(document, connections.get());
     },
   });
   const { store } = poller;
   const trends = new TrendRecorder(clock, store);
+  store.changes.subscribe(checkHeldButtons);
+  const journal = new SessionJournal(dependencies, projectId, store);
   const gate = new WriteGate({
     poller,
     resolveAddress,
@@ -127,13 +131,14 @@ export function startSession(
   function stop(): Promise<void> {
     if (isStopped) return stopping ?? Promise.resolve();
     isStopped = true;
+    journal.stop();
     watcher.stop();
     stopping = buttons.endRun();
     poller.close();
     return stopping;
   }
 
-  store.changes.subscribe(checkHeldButtons);
+  events.subscribe((event) => journal.record([event]));
   writeBlock.subscribe(checkHeldButtons);
   updatePolling();
 
@@ -143,6 +148,8 @@ export function startSession(
     openPanelId,
     trends,
     writeBlock,
+    alarms: journal.alarms,
+    hasStorageFault: journal.hasStorageFault,
     unconfirmedReleases: buttons.unconfirmedReleases,
     getValue: (tagId) => store.getValue(tagId),
     subscribe: (tagId, listener) => store.subscribe(tagId, listener),
@@ -172,7 +179,6 @@ export function startSession(
     },
     checkWrite: (request) => writer.checkWrite(request),
     writeTag: (request) => writer.writeTag(request),
-    toggleTag: (request) => writer.toggleTag(request),
     pressMomentary: (request) => buttons.press(request),
     pulseMomentary(request) {
       const press = buttons.press(request);

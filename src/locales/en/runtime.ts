@@ -32,7 +32,6 @@ export const runtime = {
     clamped: 'The data type {{dataType}} holds nothing beyond {{value}}. Nothing was written.',
     tooLarge: 'The value is too large to write exactly.',
     stateUnknown: 'The present state is not known, so it cannot be switched.',
-    stateNeither: 'The value {{value}} is neither on nor off, so it cannot be switched.',
     enableMissing: 'The enable tag of this control is gone. Choose another in the Designer.',
     enableNotGood: 'Disabled: {{name}} has no good value.',
     enableOff: 'Disabled while {{name}} is off.',

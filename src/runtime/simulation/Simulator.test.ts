@@ -121,7 +121,7 @@ test('a simulated tag neither enables nor steers a write to a real device', asyn
   await clock.advance(500);
   const outcomes = [
     await session.writeTag({ tagId: 'motor', value: true, enableTagId: 'jog' }),
-    await session.toggleTag({ tagId: 'motor', readTagId: 'jog' }),
+    await session.writeTag({ tagId: 'motor', value: false, stateTagId: 'jog' }),
   ];
   expect(outcomes.map(({ reason }) => reason.key)).toEqual(
     Array(2).fill('runtime.write.dependsOnSimulation'),

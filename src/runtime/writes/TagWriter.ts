@@ -1,7 +1,7 @@
-// Writes of a value, and toggles. Each is sent at most once.
+// Writes of a value. Each is sent at most once.
 import type { Message } from '../../domain/message';
 import type { WriteOutcome } from '../../drivers/driver';
-import type { ToggleRequest, WriteCheck, WriteRequest } from '../runtimeSession';
+import type { WriteCheck, WriteRequest } from '../runtimeSession';
 import type { DisplayValue } from '../tagValue';
 import type { TagValueStore } from '../TagValueStore';
 import { createRefusal } from '../WriteQueue';
@@ -43,37 +43,7 @@ export class TagWriter {
     return reporter.trackWrite(tagId, 'write', conversion.value, outcome);
   }
 
-  toggleTag(request: ToggleRequest): Promise<WriteOutcome> {
-    const { tagId, enableTagId, onValue = 1, offValue = 0 } = request;
-    const target = this.dependencies.gate.resolveTarget(tagId, request);
-    if (!isWriteTarget(target)) return this.refuse(tagId, null, target);
-    const isOn = this.readState(request, target);
-    if (typeof isOn !== 'boolean') return this.refuse(tagId, null, isOn);
-    const numericValue = isOn ? offValue : onValue;
-    const value = target.tag.dataType === 'Bool' ? !isOn : numericValue;
-    return this.writeTag({ tagId, enableTagId, value });
-  }
-
-  private readState(request: ToggleRequest, target: WriteTarget): boolean | Message {
-    const { store, gate } = this.dependencies;
-    const { readTagId = request.tagId, onValue, offValue = 0 } = request;
-    if (readTagId === null) return { key: 'runtime.write.stateUnknown' };
-    const { quality, value } = store.getValue(readTagId);
-    if (quality !== 'Good' || typeof value === 'string')
-      return { key: 'runtime.write.stateUnknown' };
-    const simulationFault = gate.findSimulationFault(readTagId, target.feed);
-    if (simulationFault) return simulationFault;
-    if (typeof value === 'boolean') return value;
-    if (value === offValue) return false;
-    if (onValue === undefined || value === onValue) return true;
-    return { key: 'runtime.write.stateNeither', params: { value } };
-  }
-
-  private refuse(
-    tagId: string,
-    value: DisplayValue | null,
-    reason: Message,
-  ): Promise<WriteOutcome> {
+  private refuse(tagId: string, value: DisplayValue, reason: Message): Promise<WriteOutcome> {
     return this.dependencies.reporter.trackWrite(tagId, 'write', value, createRefusal(reason));
   }
 

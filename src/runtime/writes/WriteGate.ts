@@ -35,7 +35,10 @@ export class WriteGate {
   constructor(private readonly context: GateContext) {}
 
   /** The value of tagId itself plays no part, so Stop works while its read is Bad. */
-  resolveTarget(tagId: string, { enableTagId }: WriteGuards = {}): WriteTarget | Message {
+  resolveTarget(
+    tagId: string,
+    { enableTagId, stateTagId }: WriteGuards = {},
+  ): WriteTarget | Message {
     const { poller, resolveAddress, getTagIndex, getSessionBlockReason } = this.context;
     const sessionBlockReason = getSessionBlockReason();
     if (sessionBlockReason) return sessionBlockReason;
@@ -63,6 +66,8 @@ export class WriteGate {
     if (typeof factor !== 'number') return factor;
     const enableFault = enableTagId === undefined ? null : this.findEnableFault(enableTagId, feed);
     if (enableFault) return enableFault;
+    const stateFault = stateTagId === undefined ? null : this.findStateFault(stateTagId, feed);
+    if (stateFault) return stateFault;
 
     return {
       tag,
@@ -86,12 +91,19 @@ export class WriteGate {
   }
 
   /** A value that the user made up in a simulation must not unlock or steer a real device. */
-  findSimulationFault(inputTagId: string, targetFeed: ConnectionFeed): Message | null {
+  private findSimulationFault(inputTagId: string, targetFeed: ConnectionFeed): Message | null {
     const entry = this.context.getTagIndex().get(inputTagId);
     const isInputSimulated =
       entry && this.context.poller.getFeed(entry.connection.id)?.isSimulating;
     if (!isInputSimulated || targetFeed.isSimulating) return null;
     return { key: 'runtime.write.dependsOnSimulation', params: { name: entry.tag.name } };
+  }
+
+  private findStateFault(stateTagId: string | null, targetFeed: ConnectionFeed): Message | null {
+    if (stateTagId === null || this.context.poller.store.getValue(stateTagId).quality !== 'Good') {
+      return { key: 'runtime.write.stateUnknown' };
+    }
+    return this.findSimulationFault(stateTagId, targetFeed);
   }
 
   private findEnableFault(enableTagId: string | null, targetFeed: ConnectionFeed): Message | null {

@@ -29,7 +29,7 @@ export class WriteReporter {
   async trackWrite(
     tagId: string,
     action: WriteEvent['action'],
-    newValue: DisplayValue | null,
+    newValue: DisplayValue,
     outcome: WriteOutcome | Promise<WriteOutcome>,
   ): Promise<WriteOutcome> {
     const subject = this.describeTag(tagId);
