@@ -72,6 +72,19 @@ test('a structure lists its visible members, and a string type is one value', as
   ]);
 });
 
+test.each([
+  ['a predefined type hides', 0xf83, ['PRE']],
+  ['a user-defined type shows', 0x183, ['Control', 'PRE']],
+])('%s a member named Control', async (_name, handle, expected) => {
+  const type = {
+    name: 'Delay',
+    handle,
+    members: { Control: { type: 'DINT' }, PRE: { type: 'DINT' } },
+  };
+  const { driver } = await connectLogix({ tags: { Delay: { type } } });
+  expect(getNames(await driver.browse('Delay'))).toEqual(expected);
+});
+
 test('members of a read-only tag are read-only', async () => {
   expect((await browse('Local:1:I'))[0].tag.isReadOnlyOnDevice).toBe(true);
 });

@@ -48,6 +48,8 @@ describe('types', () => {
     ['DINT', 1, 'String'],
     ['DINT', 70_000, 'Int16'],
     ['INT', -1, 'UInt16'],
+    ['ULINT', 2 ** 63, 'Int64'],
+    ['LINT', -(2 ** 60), 'UInt64'],
   ])('a %s of %j is Bad as %s', async (type, value, dataType) => {
     expect(await readOne({ type, value }, dataType)).toEqual({ bad: 'logix.wrongDataType' });
   });

@@ -33,7 +33,8 @@ function decodeString({ type, bytes }: TagData): ReadResult {
 
 function isInRange(value: number | bigint, dataType: NumericDataType): boolean {
   if (typeof value === 'bigint') {
-    return dataType === 'Int64' ? value < 2n ** 63n : dataType === 'UInt64' && value >= 0n;
+    if (dataType === 'Int64') return BigInt.asIntN(64, value) === value;
+    return dataType === 'UInt64' && value > 0;
   }
   // NaN and the infinities pass through: the runtime reports them for every protocol.
   const isNonFinite = !NUMERIC_TYPES[dataType].isInteger && !Number.isFinite(value);

@@ -36,8 +36,10 @@ const SYSTEM_FLAG = 0x1000;
 const TEMPLATE_OVERHEAD = 21;
 const MAX_TEMPLATE_BYTE_COUNT = 0xffff;
 const MAX_SYMBOL_COUNT = 100_000;
+/** The private member that holds the status bits of a predefined type such as TIMER. */
+const CONTROL_WORD_NAME = /^(CTL|Control)$/;
 
-function declare(name: string, typeWord: number, dimensions: number[]): Declaration {
+function createDeclaration(name: string, typeWord: number, dimensions: number[]): Declaration {
   return {
     name,
     templateId: typeWord & STRUCTURE_FLAG ? typeWord & 0x0fff : null,
@@ -66,7 +68,7 @@ function decodeSymbol(reader: ByteReader, hasAccess: boolean): Declaration {
   const name = decodeLatin1(reader.readBytes(reader.readUint16()));
   const typeWord = reader.readUint16();
   const dimensions = [reader.readUint32(), reader.readUint32(), reader.readUint32()];
-  const symbol = declare(name, typeWord, dimensions.slice(0, (typeWord >> 13) & 3));
+  const symbol = createDeclaration(name, typeWord, dimensions.slice(0, (typeWord >> 13) & 3));
   const access = hasAccess ? reader.readUint8() : 0;
   if (access === ExternalAccess.readOnly) symbol.access = 'Read';
   if (access === ExternalAccess.none) symbol.access = 'None';
@@ -131,7 +133,7 @@ function decodeTemplate(bytes: Uint8Array, memberCount: number): Template {
   const [heading = '', ...memberNames] = nameText.split('\0');
   const members = memberNames.slice(0, memberCount).map((memberName) => {
     const lengthOrBitIndex = records.readUint16();
-    const member = declare(memberName, records.readUint16(), []);
+    const member = createDeclaration(memberName, records.readUint16(), []);
     records.skip(4);
     const isBit = member.templateId === null && member.atomicCode === BOOL_CODE;
     return isBit || lengthOrBitIndex === 0 ? member : { ...member, dimensions: [lengthOrBitIndex] };
@@ -153,5 +155,9 @@ export async function readTemplate(templateId: number, send: SendRequest): Promi
     if (reply.data.length === 0) throw createProtocolError(`empty template part at ${offset}`);
     offset += reply.data.length;
   }
-  return decodeTemplate(concatBytes(parts), memberCount);
+  const { name, members } = decodeTemplate(concatBytes(parts), memberCount);
+  const isPredefined = templateId < 0x100 || templateId > 0xeff;
+  const isControlWord = (member: Declaration): boolean =>
+    isPredefined && CONTROL_WORD_NAME.test(member.name);
+  return { name, members: members.filter((member) => !isControlWord(member)) };
 }
