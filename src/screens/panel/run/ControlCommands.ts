@@ -212,7 +212,8 @@ export class ControlCommands {
         return;
       }
     }
-    await this.session.writeTag(createWriteRequest(control, value));
+    const stateTagId = control.widget.bindings.value ?? null;
+    await this.session.writeTag({ ...createWriteRequest(control, value), stateTagId });
   }
 
   /** Null if the user declined. */
