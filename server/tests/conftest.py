@@ -59,7 +59,8 @@ def database(settings):
 
 @pytest.fixture(scope="session")
 def hashed_password():
-    return Argon2Hasher().hash(PASSWORD)
+    """A hash with minimal cost parameters, so that checking it is quick."""
+    return Argon2Hasher(time_cost=1, memory_cost=8, parallelism=1).hash(PASSWORD)
 
 
 @pytest.fixture(scope="session")
