@@ -26,7 +26,7 @@ interface PolledTag {
 
 export interface FeedListener {
   /** Called after the values are stored. scan is null when they only lost their quality. */
-  onValues(feed: ConnectionFeed, scan: ScanStatistics | null): void;
+  onValues(feed: ConnectionFeed, scan: Scan | null): void;
   onStatus(feed: ConnectionFeed): void;
 }
 
@@ -123,7 +123,8 @@ export class ConnectionFeed {
     this.options.listener.onStatus(this);
   }
 
-  private applyScan({ results, sequence, durationMs, requestCount }: Scan): void {
+  private applyScan(scan: Scan): void {
+    const { results, sequence, durationMs, requestCount } = scan;
     if (this.isClosed || !this.supervisor.isConnected) return;
     const { clock, store } = this.options;
     const readings = new Map<string, TagReading>();
@@ -149,7 +150,7 @@ export class ConnectionFeed {
     this.cancelStaleTimer?.();
     this.cancelStaleTimer = clock.setTimer(staleAgeMs, () => this.markStale());
     this.lastScan = { durationMs, requestCount };
-    this.publish(readings, this.lastScan);
+    this.publish(readings, scan);
   }
 
   private markStale(): void {
@@ -172,7 +173,7 @@ export class ConnectionFeed {
     );
   }
 
-  private publish(readings: ReadonlyMap<string, TagReading>, scan: ScanStatistics | null): void {
+  private publish(readings: ReadonlyMap<string, TagReading>, scan: Scan | null): void {
     this.options.store.publish(readings);
     this.options.listener.onValues(this, scan);
   }

@@ -8,6 +8,7 @@ const MIN_SCAN_INTERVAL_MS = 50;
 export interface Scan extends ReadBatch {
   /** Rises with every scan that starts. */
   sequence: number;
+  startedAtMs: number;
   durationMs: number;
 }
 
@@ -69,6 +70,6 @@ export class ScanLoop {
     if (this.isStopped) return;
     const durationMs = this.clock.getMonotonicMs() - this.startedAtMs;
     this.scheduleScan();
-    this.source.onScan({ ...batch, sequence, durationMs });
+    this.source.onScan({ ...batch, sequence, startedAtMs: this.startedAtMs, durationMs });
   }
 }

@@ -93,6 +93,12 @@ export interface ConnectionEvent extends EventBase {
 
 export type SessionEvent = WriteEvent | LateWriteEvent | ConnectionEvent;
 
+export interface ScanEvent extends ScanStatistics {
+  connectionId: string;
+  /** The clock's monotonic time. */
+  startedAtMs: number;
+}
+
 export interface TagSample extends TrendSample {
   tagId: string;
 }
@@ -145,7 +151,7 @@ export interface RuntimeSession extends TagValueSource {
   /** For trend history: the new samples of each scan. Never those of a simulating connection. */
   subscribeToSamples(listener: (samples: readonly TagSample[]) => void): () => void;
   /** Called after the values of each scan are stored. */
-  subscribeToScans(listener: (scan: ScanStatistics & { connectionId: string }) => void): () => void;
+  subscribeToScans(listener: (scan: ScanEvent) => void): () => void;
 
   /** Safe at any moment, and twice. Releases held buttons, then lets go of the sockets. */
   stop(): Promise<void>;

@@ -4,12 +4,12 @@ import type { Message } from '../domain/message';
 import { createObservable } from '../domain/observable';
 import type { ProjectDocument } from '../domain/projectDocument';
 import type { ConnectionReports } from './ConnectionReports';
-import type { ScanStatistics, SessionConnection } from './connectionStatus';
+import type { SessionConnection } from './connectionStatus';
 import { createEmitter } from './createEmitter';
 import { planPolling, type PollPlan } from './planPolling';
 import { RunReporter } from './RunReporter';
 import type { RuntimeDependencies, SessionOptions } from './runtime';
-import type { RuntimeSession, SessionEvent } from './runtimeSession';
+import type { RuntimeSession, ScanEvent, SessionEvent } from './runtimeSession';
 import { SessionJournal } from './SessionJournal';
 import { TagPoller, type PollerDependencies } from './TagPoller';
 import { TrendRecorder } from './TrendRecorder';
@@ -39,7 +39,7 @@ export function startSession(
   let isStopped = false;
   const watchedTagLists = new Set<{ tagIds: readonly string[] }>();
   const events = createEmitter<SessionEvent>();
-  const scans = createEmitter<ScanStatistics & { connectionId: string }>();
+  const scans = createEmitter<ScanEvent>();
   const connections = createObservable<readonly SessionConnection[]>([]);
   const writeBlock = createObservable<Message | null>(options.writeBlock ?? null);
   const openPanelId = createObservable(resolvePanelId(options.panelId ?? null));
@@ -52,7 +52,8 @@ export function startSession(
       trends.record(plan.trendTagIds.get(connectionId) ?? [], source);
       if (!scan) return;
       runReporter.update(feed);
-      scans.emit({ ...scan, connectionId });
+      const { startedAtMs, durationMs, requestCount } = scan;
+      scans.emit({ connectionId, startedAtMs, durationMs, requestCount });
     },
     onStatus: (feed) => runReporter.update(feed),
     onFeedClosing: (feed) => runReporter.finish(feed),
