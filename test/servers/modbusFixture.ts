@@ -1,9 +1,11 @@
 // Modbus drivers wired to a simulated device, on a fake clock.
 import { connectionSchema, type ConnectionOf } from '../../src/domain/connection';
+import type { DriverTag } from '../../src/drivers/driver';
 import { createModbusDriverFactory } from '../../src/drivers/modbus/createModbusDriverFactory';
 import type { ModbusParams } from '../../src/drivers/modbus/ModbusLink';
 import { FakeClock } from '../FakeClock';
 import { formatHex } from '../hex';
+import { scanValues } from './driverTags';
 import { MemoryTransport } from './MemoryTransport';
 import { ModbusDevice } from './modbusDevice';
 
@@ -43,5 +45,26 @@ export function createModbusFixture() {
     return frames.map((frame) => [frame.readUInt16BE(8), frame.readUInt16BE(10)]);
   }
 
-  return { clock, device, transport, createDriver, connectDriver, takePdus, takeRanges };
+  /** Connects, and returns the last of scanCount scans with its requests. */
+  async function scanRepeatedly(
+    tags: DriverTag[],
+    scanCount: number,
+    params?: Partial<ModbusParams>,
+  ) {
+    const driver = await connectDriver(params);
+    for (let index = 1; index < scanCount; index += 1) await driver.readBatch(tags);
+    takeRanges();
+    return { driver, ...(await scanValues(driver, tags)), ranges: takeRanges() };
+  }
+
+  return {
+    clock,
+    device,
+    transport,
+    createDriver,
+    connectDriver,
+    takePdus,
+    takeRanges,
+    scanRepeatedly,
+  };
 }

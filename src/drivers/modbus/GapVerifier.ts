@@ -1,6 +1,6 @@
 // Proves that a read across unused addresses delivers each value in its position. Some devices
 // skip an unmapped address and shift the rest of the response, without an error.
-import { areBytesEqual } from '../binary/valueCodec';
+import { areBytesEqual, getBit } from '../binary/valueCodec';
 import type { AddressRange } from '../mergeRanges';
 import type { ModbusTable } from './address';
 import { isException, WRONG_LENGTH, type ModbusException, type ModbusResponse } from './codec';
@@ -10,12 +10,25 @@ import { extractSpan, getBounds, isZero, type BlockData, type Span } from './sca
 export type ReadRange = (table: ModbusTable, range: AddressRange) => Promise<ModbusResponse>;
 
 const MAX_RETRY_INTERVAL_SCANS = 256;
+/** After this many agreements, a bit block whose last spans stay off is no longer rechecked. */
+const MAX_AGREEMENT_COUNT = 8;
+
+/** Bits that are off would agree even after a shift, so their agreement lasts until a change. */
+interface BitAgreement {
+  count: number;
+  /** The block's bits past its verified part, with the unused ones. */
+  tailBits: string | null;
+}
 
 interface Attempt {
   /** The block's values before the attempt. The same values would give the same result. */
   signature: string;
   retryIntervalScans: number;
   nextScanIndex: number;
+}
+
+function getBlockKey(block: readonly Span[]): string {
+  return block.map(({ key }) => key).join();
 }
 
 /** After a shift, a span's true value lies somewhere before its expected offset. */
@@ -37,6 +50,7 @@ function provesPosition(value: Uint8Array, data: BlockData, span: Span): boolean
 export class GapVerifier {
   scanIndex = 0;
   private readonly attempts = new Map<string, Attempt>();
+  private readonly bitAgreements = new Map<string, BitAgreement>();
 
   constructor(
     private readonly planner: ReadPlanner,
@@ -74,7 +88,7 @@ export class GapVerifier {
     return true;
   }
 
-  /** A refused block is about to be bisected, and its first half deserves an attempt at once. */
+  /** Lets the next attempt from the same first span start at once. */
   forgetAttempt(block: readonly Span[]): void {
     this.attempts.delete(block[0]!.key);
   }
@@ -119,7 +133,17 @@ export class GapVerifier {
       if ('reason' in own || 'reason' in again) return null;
       if (!areBytesEqual(extractSpan(own, span), extractSpan(again, span))) return null;
     }
-    this.planner.markVerified(block[0]!.table, getBounds(block));
+    this.recordAgreement(block, data);
+    return null;
+  }
+
+  /** Reads a bit block that has agreed before. Null if it must agree again. */
+  async readAgreedBits(block: readonly Span[]): Promise<BlockData | null> {
+    const agreement = this.bitAgreements.get(getBlockKey(block));
+    if (!agreement?.tailBits) return null;
+    const data = await this.readBlock(block);
+    if ('bytes' in data && this.getTailBits(block, data) === agreement.tailBits) return data;
+    agreement.tailBits = null;
     return null;
   }
 
@@ -127,6 +151,26 @@ export class GapVerifier {
     const bounds = getBounds(block);
     const response = await this.readRange(block[0]!.table, bounds);
     return isException(response) ? response : { start: bounds.start, bytes: response };
+  }
+
+  private recordAgreement(block: readonly Span[], data: BlockData): void {
+    const key = getBlockKey(block);
+    const count = (this.bitAgreements.get(key)?.count ?? 0) + 1;
+    const matchingSpans = block.filter((span) => this.matchesKnownValue(span, data));
+    const onSpans = matchingSpans.filter((span) => !isZero(extractSpan(data, span)));
+    const verifiedSpans = count < MAX_AGREEMENT_COUNT ? [block[0]!, ...onSpans] : block;
+    this.planner.markVerified(block[0]!.table, getBounds(verifiedSpans));
+    const tailSpans = block.slice(this.planner.countTrustedSpans(block));
+    const isTailCurrent = tailSpans.every((span) => matchingSpans.includes(span));
+    const tailBits = isTailCurrent ? this.getTailBits(block, data) : null;
+    this.bitAgreements.set(key, { count, tailBits });
+    this.forgetAttempt(block);
+  }
+
+  private getTailBits(block: readonly Span[], { bytes }: BlockData): string {
+    const start = getBounds(block.slice(0, this.planner.countTrustedSpans(block))).count;
+    const length = getBounds(block).count - start;
+    return Array.from({ length }, (_, index) => Number(getBit(bytes, start + index))).join('');
   }
 
   private matchesKnownValue(span: Span, data: BlockData): boolean {
