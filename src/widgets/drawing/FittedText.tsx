@@ -1,15 +1,16 @@
 // Text that shrinks to fit its rectangle, centered vertically. Too small to read, it is a bar.
 import { memo, useContext, type ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import type { Rect } from '../../domain/geometry';
-import { fonts } from '../../theme/tokens';
+import { intersectRects, type Rect } from '../../domain/geometry';
+import type { fonts } from '../../theme/tokens';
 import { Box } from './Box';
-import { createRectStyle, DrawingContext } from './DrawingContext';
+import { DrawingContext } from './DrawingContext';
+import { StyledText, TextContentContext } from './StyledText';
 import { fitParagraph, LINE_HEIGHT, measureText, truncateText } from './textMetrics';
 
 const MIN_TEXT_SCREEN_SIZE = 3;
 const MIN_BAR_SCREEN_SIZE = 1.5;
 const MIN_TRUNCATED_FRACTION = 0.8;
+const WIDTH_MARGIN = 1.25;
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
 interface FittedTextProps extends Rect {
@@ -40,54 +41,49 @@ function fitLines(props: FittedTextProps): { lines: string[]; fontSize: number }
 export const FittedText = memo(function FittedText(props: FittedTextProps): ReactElement | null {
   const { x, y, w, h, text, color, weight = 'medium', align = 'left' } = props;
   const { suffix, suffixColor, suffixScale = 0.5, overflow = 'shrink' } = props;
-  const { scale } = useContext(DrawingContext);
+  const { scale, cropRect } = useContext(DrawingContext);
   if (!text || w <= 0 || h <= 0 || props.maxFontSize * scale < MIN_BAR_SCREEN_SIZE) return null;
 
   const { lines, fontSize } = fitLines(props);
   const screenSize = fontSize * scale;
+  const lineWidth = Math.max(...lines.map(measureText)) * fontSize;
   if (screenSize < MIN_TEXT_SCREEN_SIZE) {
-    const barWidth = Math.max(...lines.map(measureText)) * fontSize * 0.9;
+    const barWidth = lineWidth * 0.9;
     const barX = x + (w - barWidth) * ALIGNMENT_FRACTIONS[align];
     const barY = y + (h - fontSize * 0.6) / 2;
     return <Box x={barX} y={barY} w={barWidth} h={fontSize * 0.6} fill={`${color}80`} />;
   }
 
-  const textHeight = lines.length * fontSize * LINE_HEIGHT;
-  const { left, top, width } = createRectStyle({ x, y: y + (h - textHeight) / 2, w, h }, scale);
-  return (
-    <Text
-      allowFontScaling={false}
-      numberOfLines={lines.length}
-      style={[
-        styles.text,
-        overflow === 'shrink' && styles.figures,
-        {
-          left,
-          top,
-          width,
-          color,
-          fontFamily: fonts[weight],
-          fontSize: screenSize,
-          lineHeight: screenSize * LINE_HEIGHT,
-          textAlign: align,
-        },
-      ]}
-    >
-      {lines.join('\n')}
-      {suffix ? (
-        <Text
-          allowFontScaling={false}
-          style={[styles.suffix, { color: suffixColor, fontSize: screenSize * suffixScale }]}
-        >
-          {` ${suffix}`}
-        </Text>
-      ) : null}
-    </Text>
+  // iOS gives a Text a bitmap of its layout size, so it is no wider than its content needs.
+  const textWidth = Math.min(
+    w,
+    (lineWidth + measureText(suffix ?? '') * fontSize) * WIDTH_MARGIN + fontSize,
   );
-});
+  const textHeight = lines.length * fontSize * LINE_HEIGHT;
+  const textRect = {
+    x: x + (w - textWidth) * ALIGNMENT_FRACTIONS[align],
+    y: y + (h - textHeight) / 2,
+    w: textWidth,
+    h: textHeight,
+  };
+  if (cropRect && !intersectRects(textRect, cropRect)) return null;
 
-const styles = StyleSheet.create({
-  text: { position: 'absolute', includeFontPadding: false },
-  figures: { fontVariant: ['tabular-nums'] },
-  suffix: { fontFamily: fonts.medium },
+  return (
+    <TextContentContext value={lines.join('\n')}>
+      <StyledText
+        left={textRect.x * scale}
+        top={textRect.y * scale}
+        width={textWidth * scale}
+        fontSize={screenSize}
+        lineCount={lines.length}
+        color={color}
+        weight={weight}
+        align={align}
+        hasTabularFigures={overflow === 'shrink'}
+        suffix={suffix}
+        suffixColor={suffixColor}
+        suffixScale={suffixScale}
+      />
+    </TextContentContext>
+  );
 });

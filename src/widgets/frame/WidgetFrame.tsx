@@ -70,7 +70,11 @@ export function WidgetFrame({ widget, kind, content, children }: WidgetFrameProp
           overflow="truncate"
         />
       )}
-      <View style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}>{children}</View>
+      {isDimmed ? (
+        <View style={[StyleSheet.absoluteFill, styles.dimmed]}>{children}</View>
+      ) : (
+        children
+      )}
       {isBad && <Hatching w={w} h={h} radius={radius} color={palette.hatch} />}
       {isBad && <QuestionBadge {...placeBadge(kind, content)} palette={palette} />}
       {markers.flatMap((marker, index) => {

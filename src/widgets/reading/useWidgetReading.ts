@@ -1,11 +1,16 @@
 // Subscribes a widget to its own tags and status.
 import { useMemo, useSyncExternalStore } from 'react';
-import { shallow } from 'zustand/shallow';
+
 import { listBindings } from '../../domain/references';
 import type { DisplayValue } from '../../runtime/tagValue';
 import type { Widget } from '../definitions';
 import type { LiveWidgetData } from '../WidgetDataSource';
 import { readWidget, type WidgetReading } from './readWidget';
+
+/** readWidget sets the same keys every time. */
+function areReadingsEqual(first: WidgetReading, second: WidgetReading): boolean {
+  return (Object.keys(first) as (keyof WidgetReading)[]).every((key) => first[key] === second[key]);
+}
 
 function createReadingStore(
   widget: Widget,
@@ -25,7 +30,7 @@ function createReadingStore(
     },
     get() {
       const reading = readWidget(widget, live, sampleValue);
-      if (!lastReading || !shallow(reading, lastReading)) lastReading = reading;
+      if (!lastReading || !areReadingsEqual(reading, lastReading)) lastReading = reading;
       return lastReading;
     },
   };
