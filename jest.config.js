@@ -31,6 +31,8 @@ module.exports = {
       ...sharedOptions,
       displayName: 'components',
       preset: 'jest-expo',
+      // d3 resolves to .mjs files, which the preset does not transform.
+      transform: { '\\.mjs$': 'babel-jest' },
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/seedPropertyTests.ts'],

@@ -6,6 +6,8 @@ import { Sheet } from './Sheet';
 
 export interface MenuItem extends Omit<ListRowProps, 'onPress'> {
   onPress(): void;
+  /** Skips onClose, for an item that replaces the menu with another sheet. */
+  keepsOpen?: boolean;
 }
 
 interface MenuSheetProps {
@@ -28,7 +30,7 @@ export function MenuSheet({ title, subtitle, items, onClose }: MenuSheetProps): 
                 {...item}
                 style={styles.row}
                 onPress={() => {
-                  onClose();
+                  if (!item.keepsOpen) onClose();
                   item.onPress();
                 }}
               />

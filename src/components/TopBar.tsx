@@ -8,6 +8,8 @@ import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+export const TOP_BAR_HEIGHT = 60;
+
 export interface TopBarProps {
   title: string;
   subtitle?: string;
@@ -68,7 +70,7 @@ export function TopBar({
 const useStyles = createThemedStyles((colors) => ({
   bar: { backgroundColor: colors.topBar },
   row: {
-    minHeight: 60,
+    minHeight: TOP_BAR_HEIGHT,
     paddingHorizontal: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,8 @@ import { createIntegerSchema, idSchema, numberSchema } from './fieldSchemas';
 import { createRuleError } from './message';
 
 export const MAX_TAG_NAME_LENGTH = 200;
+export const MAX_UNIT_LENGTH = 20;
+export const MAX_DESCRIPTION_LENGTH = 500;
 
 export const tagSchema = z.object({
   id: idSchema,
@@ -17,8 +19,11 @@ export const tagSchema = z.object({
     .refine((value) => value !== 0, createRuleError('validation.scaleMul'))
     .default(1),
   scaleOff: numberSchema.default(0),
-  unit: z.string(createRuleError('validation.unit')).max(20).default(''),
-  description: z.string(createRuleError('validation.description')).max(500).default(''),
+  unit: z.string(createRuleError('validation.unit')).max(MAX_UNIT_LENGTH).default(''),
+  description: z
+    .string(createRuleError('validation.description'))
+    .max(MAX_DESCRIPTION_LENGTH)
+    .default(''),
   byteOrder: z.enum(BYTE_ORDERS).default('ABCD'),
   /** Capacity in characters, where the protocol does not report it. */
   stringLength: createIntegerSchema(1, 254, 'validation.stringLength').optional(),

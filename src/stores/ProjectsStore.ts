@@ -45,6 +45,7 @@ export class ProjectsStore {
   private readonly storedDocuments = new Map<string, ProjectDocument>();
   /** Each write computes its changed rows from the one before, so they must not overlap. */
   private readonly enqueue = createTaskQueue();
+  private readonly deletionListeners = new Set<(projectId: string) => void>();
   private cancelAutosave: CancelTimer | null = null;
   private unsavedSinceMs: number | null = null;
 
@@ -134,7 +135,13 @@ export class ProjectsStore {
         localRevisions: omitKey(state.localRevisions, projectId),
         unreadableProjects: state.unreadableProjects.filter(({ id }) => id !== projectId),
       }));
+      for (const listener of this.deletionListeners) listener(projectId);
     });
+  }
+
+  /** For what a project owns outside its database: history, and anything in the secure store. */
+  subscribeToDeletions(listener: (projectId: string) => void): void {
+    this.deletionListeners.add(listener);
   }
 
   /** Saves every unsaved edit now. It never rejects: a failure shows in saveStates and is retried. */

@@ -1,5 +1,6 @@
 // A sheet in which one option is chosen.
 import type { ReactElement } from 'react';
+import { Badge } from '../Badge';
 import { MenuSheet } from '../MenuSheet';
 import type { SegmentedControlProps } from './SegmentedControl';
 
@@ -13,6 +14,7 @@ export function OptionSheet<Value>({
   const items = options.map((option) => ({
     title: option.label,
     subtitle: option.description,
+    trailing: option.badge && <Badge tone="warning" label={option.badge} />,
     selection: { kind: 'radio' as const, isSelected: option.value === value },
     onPress: () => onChange(option.value),
   }));

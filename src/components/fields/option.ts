@@ -3,4 +3,5 @@ export interface Option<Value> {
   value: Value;
   label: string;
   description?: string;
+  badge?: string;
 }

@@ -1,12 +1,14 @@
 // Text of the shared components and of the app as a whole.
 export const app = {
   name: 'Tagdeck',
+  checkFields: 'Check the fields marked in red.',
   choose: 'Choose',
   color: { apply: 'Use this color', automatic: 'Automatic', custom: 'Other color' },
   crashFailure: {
     title: 'Something went wrong',
     text: 'This screen stopped, and any running panel with it. Your projects are kept.',
   },
+  justNow: 'just now',
   loading: 'Loading',
   nameLabel: 'Name',
   saveFailed: 'Your changes could not be saved. Free some storage; Tagdeck keeps trying.',

@@ -1,1 +1,29 @@
-export const panels = {};
+export const panels = {
+  add: 'Add panel',
+  background: 'Background',
+  color: 'Color',
+  count_one: '{{count}} panel',
+  count_other: '{{count}} panels',
+  defaultName: 'Panel',
+  deleteText_one: 'Its {{count}} widget is deleted, and buttons that go to it lose their target.',
+  deleteText_other:
+    'Its {{count}} widgets are deleted, and buttons that go to it lose their target.',
+  design: 'Design {{name}}',
+  edit: 'Name, size and background',
+  empty: { title: 'No panels yet', text: 'A panel is one screen of gauges, values and buttons.' },
+  firstName: 'Overview',
+  getStarted: {
+    title: 'Get a live value',
+    text: 'A panel shows tags, and tags come from a connection. Start with simulated ones, or with your device.',
+  },
+  height: 'Height',
+  makeStart: 'Make this the start panel',
+  moveEarlier: 'Move earlier',
+  moveLater: 'Move later',
+  noWidgets: 'No widgets yet',
+  rotate: 'Turn',
+  shrinkNote: 'Widgets outside the new size are moved onto the panel.',
+  start: 'Start',
+  thisScreen: 'Fit this screen',
+  width: 'Width',
+};

@@ -1,0 +1,160 @@
+// Repeated equipment: copies of tags with other names and addresses, and of whole connections.
+import { MAX_ALARM_MESSAGE_LENGTH, MAX_ALARMS_PER_PROJECT, type Alarm } from '../../domain/alarm';
+import type { Connection } from '../../domain/connection';
+import { upsertConnection, upsertTags } from '../../domain/documentEdits';
+import type { CreateId } from '../../domain/fieldSchemas';
+import { ReasonError, type MessageKey } from '../../domain/message';
+import type { ProjectDocument } from '../../domain/projectDocument';
+import { remapTagReferences } from '../../domain/references';
+import { tagSchema, type Tag } from '../../domain/tag';
+import type { ProtocolDefinition } from '../../drivers/driver';
+import { getProtocolDefinition } from '../../drivers/registry';
+
+export interface Replacement {
+  find: string;
+  replaceWith: string;
+}
+
+export interface TagDuplication {
+  name: Replacement;
+  address: Replacement;
+  addressOffset: number;
+  copyCount: number;
+}
+
+interface Copies {
+  tags: Tag[];
+  alarms: Alarm[];
+}
+
+/** "Drive09" and step 2 give "Drive11". */
+function incrementLastNumber(text: string, step: number): string {
+  return text.replace(/\d+(?=\D*$)/, (digits) =>
+    String(Number(digits) + step).padStart(digits.length, '0'),
+  );
+}
+
+function replaceText(text: string, { find, replaceWith }: Replacement, copyIndex = 0): string {
+  return find === '' ? text : text.split(find).join(incrementLastNumber(replaceWith, copyIndex));
+}
+
+function createRefusal(key: MessageKey, tag: Tag, find = ''): ReasonError {
+  return new ReasonError(`duplication of tag ${tag.name} refused: ${key}`, {
+    key,
+    params: { name: tag.name, find },
+  });
+}
+
+/** Gives tags new ids. A scale factor among them, and their alarms, follow the copies. */
+function copyWithAlarms(
+  document: ProjectDocument,
+  tags: readonly Tag[],
+  label: Replacement,
+  createId: CreateId,
+): Copies {
+  const newIds = new Map(tags.map(({ id }) => [id, createId()]));
+  const mapTagId = (tagId: string): string => newIds.get(tagId) ?? tagId;
+  // An alarm message must say which piece of equipment it is about.
+  const relabel = (message: string): string =>
+    (message.includes(label.find)
+      ? replaceText(message, label)
+      : `${label.replaceWith}: ${message}`
+    ).slice(0, MAX_ALARM_MESSAGE_LENGTH);
+  return {
+    tags: tags.map((tag) => remapTagReferences({ ...tag, id: mapTagId(tag.id) }, { mapTagId })),
+    alarms: document.alarms
+      .filter(({ tagId }) => newIds.has(tagId))
+      .map((alarm) => ({
+        ...alarm,
+        id: createId(),
+        tagId: mapTagId(alarm.tagId),
+        message: relabel(alarm.message).trim() || alarm.message,
+      })),
+  };
+}
+
+function addAlarms(document: ProjectDocument, newAlarms: readonly Alarm[]): ProjectDocument {
+  const alarms = [...document.alarms, ...newAlarms];
+  if (alarms.length <= MAX_ALARMS_PER_PROJECT) return { ...document, alarms };
+  throw new ReasonError(`alarm count ${alarms.length} exceeds ${MAX_ALARMS_PER_PROJECT}`, {
+    key: 'tags.duplicate.alarmLimit',
+    params: { limit: MAX_ALARMS_PER_PROJECT },
+  });
+}
+
+function moveTag(
+  tag: Tag,
+  options: TagDuplication,
+  copyIndex: number,
+  definition: ProtocolDefinition,
+): Tag {
+  const name = replaceText(tag.name, options.name, copyIndex).trim();
+  if (!tag.name.includes(options.name.find)) {
+    throw createRefusal('tags.duplicate.nameUnchanged', tag, options.name.find);
+  }
+  if (!tagSchema.shape.name.safeParse(name).success) {
+    throw createRefusal('tags.duplicate.nameTooLong', tag);
+  }
+  const replacedAddress = replaceText(tag.address, options.address, copyIndex);
+  const offset = options.addressOffset * (copyIndex + 1);
+  const address = offset ? definition.offsetAddress?.(replacedAddress, offset) : replacedAddress;
+  if (!address || !definition.resolveAddress(address, tag).isValid) {
+    throw createRefusal('tags.duplicate.addressOutOfRange', tag);
+  }
+  const description = replaceText(tag.description, options.name, copyIndex);
+  const isDescriptionValid = tagSchema.shape.description.safeParse(description).success;
+  // The copy does not come from the imported file, so a later import must not move it.
+  return {
+    ...tag,
+    name,
+    address,
+    description: isDescriptionValid ? description : tag.description,
+    sourceName: undefined,
+  };
+}
+
+/** All or nothing: throws a ReasonError that names the first tag that cannot be copied. */
+export function duplicateTags(
+  document: ProjectDocument,
+  connection: Connection,
+  sourceTags: readonly Tag[],
+  options: TagDuplication,
+  createId: CreateId,
+): { document: ProjectDocument; copies: Tag[] } {
+  if (options.name.find === '') {
+    throw new ReasonError('name.find is empty', { key: 'tags.duplicate.needsName' });
+  }
+  const definition = getProtocolDefinition(connection.protocol);
+  const getTarget = ({ address }: Tag): string => {
+    const resolution = definition.resolveAddress(address);
+    return resolution.isValid ? resolution.canonicalAddress : address;
+  };
+  // A copy on the address of the original would make one drive's controls move another.
+  const usedTargets = new Set(sourceTags.map(getTarget));
+  const copies: Copies = { tags: [], alarms: [] };
+
+  for (let copyIndex = 0; copyIndex < options.copyCount; copyIndex += 1) {
+    const movedTags = sourceTags.map((tag) => moveTag(tag, options, copyIndex, definition));
+    const collidingTag = sourceTags[movedTags.findIndex((tag) => usedTargets.has(getTarget(tag)))];
+    if (collidingTag) throw createRefusal('tags.duplicate.addressUnchanged', collidingTag);
+    for (const tag of movedTags) usedTargets.add(getTarget(tag));
+    const replaceWith = incrementLastNumber(options.name.replaceWith, copyIndex);
+    const copy = copyWithAlarms(document, movedTags, { ...options.name, replaceWith }, createId);
+    copies.tags.push(...copy.tags);
+    copies.alarms.push(...copy.alarms);
+  }
+  const edited = addAlarms(upsertTags(document, connection.id, copies.tags), copies.alarms);
+  return { document: edited, copies: copies.tags };
+}
+
+/** Adds connection with copies of its tags, which still have the ids of source's, and their alarms. */
+export function addConnectionCopy(
+  document: ProjectDocument,
+  source: Connection,
+  connection: Connection,
+  createId: CreateId,
+): ProjectDocument {
+  const label = { find: source.name, replaceWith: connection.name };
+  const { tags, alarms } = copyWithAlarms(document, connection.tags, label, createId);
+  return addAlarms(upsertConnection(document, { ...connection, tags }), alarms);
+}
