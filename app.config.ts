@@ -68,6 +68,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-localization', { supportedLocales: ['en', 'de', 'fr', 'es'] }],
     'expo-sqlite',
+    'react-native-quick-crypto',
   ],
 };
 

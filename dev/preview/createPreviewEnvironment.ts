@@ -6,6 +6,7 @@ import { Database } from '../../src/storage/Database';
 import { PROJECT_MIGRATIONS } from '../../src/storage/projectMigrations';
 import { ProjectRepository } from '../../src/storage/ProjectRepository';
 import { SETTINGS_KEY } from '../../src/stores/createSettingsStore';
+import { browserCrypto } from '../browserCrypto';
 import type { DevelopmentEnvironment } from '../developmentEnvironment';
 import { FakeBilling } from '../FakeBilling';
 import { browserFileExchange, browserFileStore, browserSecretStore } from './browserStandIns';
@@ -41,6 +42,7 @@ export async function createEnvironment(): Promise<DevelopmentEnvironment> {
       ...portableDependencies,
       ...controls,
       createTransport: () => createBridgeTransport(bridgeUrl),
+      crypto: browserCrypto,
       secrets: browserSecretStore,
       imageFiles: browserFileStore,
       fileExchange: browserFileExchange,

@@ -9,6 +9,8 @@ import { SaveFailureBanner } from '../components/SaveFailureBanner';
 import { ToastHost } from '../components/ToastHost';
 import { useAppServices } from '../hooks/useAppServices';
 import { useSetting } from '../hooks/useSetting';
+import { TrustPromptHost } from '../screens/certificates/TrustPromptHost';
+import { OrphanedReleaseSheet } from '../screens/panel/run/OrphanedReleaseSheet';
 import { UpgradeHost } from '../screens/upgrade/UpgradeHost';
 import { darkColors, lightColors } from '../theme/tokens';
 import { darkTheme, lightTheme, ThemeContext } from '../theme/useTheme';
@@ -38,6 +40,8 @@ export function AppNavigation(): ReactElement {
             <RootStack />
             <SaveFailureBanner />
             <ConfirmationHost />
+            <OrphanedReleaseSheet />
+            <TrustPromptHost />
             <UpgradeHost />
           </OverlayProvider>
           <ToastHost />

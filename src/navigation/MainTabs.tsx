@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
+import { ExamplesScreen } from '../screens/examples/ExamplesScreen';
+import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { typography } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -45,6 +47,8 @@ export function MainTabs(): ReactElement {
         ),
       })}
     >
+      <Tabs.Screen name="Projects" component={ProjectsScreen} />
+      <Tabs.Screen name="Examples" component={ExamplesScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -1,6 +1,12 @@
 // The tabs, and the screens that open above them.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { CertificatesScreen } from '../screens/certificates/CertificatesScreen';
+import { ConnectionFormScreen } from '../screens/connections/ConnectionFormScreen';
+import { PanelScreen } from '../screens/panel/PanelScreen';
+import { ProjectScreen } from '../screens/project/ProjectScreen';
+import { BrowseTagsScreen } from '../screens/tags/browse/BrowseTagsScreen';
+import { TagFormScreen } from '../screens/tags/form/TagFormScreen';
 import { MainTabs } from './MainTabs';
 import type { RootRoutes } from './routes';
 
@@ -10,6 +16,13 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Project" component={ProjectScreen} />
+      {/* The swipe back of iOS would take a pan of the canvas. */}
+      <Stack.Screen name="Panel" component={PanelScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="ConnectionForm" component={ConnectionFormScreen} />
+      <Stack.Screen name="TagForm" component={TagFormScreen} />
+      <Stack.Screen name="BrowseTags" component={BrowseTagsScreen} />
+      <Stack.Screen name="Certificates" component={CertificatesScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,7 +2,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type ProjectSection = 'panels' | 'connections' | 'tags';
+export const PROJECT_SECTIONS = ['panels', 'connections', 'tags'] as const;
+
+export type ProjectSection = (typeof PROJECT_SECTIONS)[number];
 
 export type TabRoutes = {
   Projects: undefined;
@@ -16,10 +18,11 @@ export type RootRoutes = {
   Project: { projectId: string; section?: ProjectSection; connectionId?: string };
   /** Without panelId, the start panel. */
   Panel: { projectId: string; panelId?: string; mode: 'design' | 'run' };
-  /** Without connectionId, a new connection. */
-  ConnectionForm: { projectId: string; connectionId?: string };
+  /** Without connectionId, a new connection. isCopy: a new one that starts as that one. */
+  ConnectionForm: { projectId: string; connectionId?: string; isCopy?: boolean };
   /** Without tagId, a new tag. */
   TagForm: { projectId: string; connectionId: string; tagId?: string };
+  Certificates: undefined;
   BrowseTags: { projectId: string; connectionId: string };
 };
 

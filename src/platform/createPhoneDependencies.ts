@@ -5,6 +5,7 @@ import { createNativeTransport } from './createNativeTransport';
 import { observeAppActivity } from './observeAppActivity';
 import { observeNetwork } from './observeNetwork';
 import { portableDependencies } from './portableDependencies';
+import { quickCrypto } from './quickCrypto';
 import { secureSecretStore } from './secureSecretStore';
 import { systemFileExchange } from './systemFileExchange';
 
@@ -13,6 +14,7 @@ export function createPhoneDependencies(billing: AppDependencies['billing']): Ap
     ...portableDependencies,
     billing,
     createTransport: createNativeTransport,
+    crypto: quickCrypto,
     secrets: secureSecretStore,
     imageFiles: createDocumentFileStore('images'),
     fileExchange: systemFileExchange,

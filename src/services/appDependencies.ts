@@ -2,6 +2,7 @@
 import type { Clock } from '../domain/clock';
 import type { CreateId } from '../domain/fieldSchemas';
 import type { Observable } from '../domain/observable';
+import type { CryptoProvider } from '../drivers/opcua/security/cryptoProvider';
 import type { TcpTransport } from '../drivers/transport';
 import type { SqlConnection } from '../storage/Database';
 import type { Billing } from './billing/billing';
@@ -20,6 +21,7 @@ export interface AppDependencies {
   clock: Clock;
   createId: CreateId;
   calculateSha256: CalculateSha256;
+  crypto: CryptoProvider;
   getPreferredLanguages(): (string | null)[];
   createTransport(getIsWifiOnly: () => boolean): TcpTransport;
   openDatabase(fileName: string): Promise<SqlConnection>;

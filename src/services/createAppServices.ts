@@ -1,10 +1,21 @@
 // Builds the app's services from the dependencies that an entry point hands in.
 import type { i18n } from 'i18next';
+import type { WidgetClipboard } from '../designer/clipboard';
 import type { DeviceState } from '../domain/deviceState';
+import { createObservable, type MutableObservable, type Observable } from '../domain/observable';
 import { collectReferences } from '../domain/references';
+import { createDriverFactory } from '../drivers/createDriverFactory';
+import { resolveTagAddress } from '../drivers/registry';
+import { createExamples } from '../examples/createExamples';
+import type { Example } from '../examples/ExampleBuilder';
 import { selectLanguage } from '../locales/languages';
+import { createRuntime } from '../runtime/createRuntime';
+import type { EventLog } from '../runtime/eventLog';
+import type { Runtime } from '../runtime/runtime';
 import { createDeviceState } from '../storage/createDeviceState';
 import { Database } from '../storage/Database';
+import { createEventLog } from '../storage/history/createEventLog';
+import { HISTORY_MIGRATIONS } from '../storage/history/historyMigrations';
 import { PROJECT_MIGRATIONS } from '../storage/projectMigrations';
 import { ProjectRepository } from '../storage/ProjectRepository';
 import { createFeedbackStore, type FeedbackStore } from '../stores/createFeedbackStore';
@@ -13,8 +24,11 @@ import { ProjectsStore } from '../stores/ProjectsStore';
 import type { AppDependencies } from './appDependencies';
 import { EntitlementService } from './billing/EntitlementService';
 import { ImageLibrary } from './ImageLibrary';
+import { SecurityService } from './security/SecurityService';
+import { watchDeletedConnections } from './security/watchDeletedConnections';
 
 export const PROJECT_DATABASE_NAME = 'projects.db';
+const HISTORY_DATABASE_NAME = 'history.db';
 
 export interface AppServices extends Pick<
   AppDependencies,
@@ -22,10 +36,15 @@ export interface AppServices extends Pick<
 > {
   deviceState: DeviceState;
   entitlements: EntitlementService;
+  eventLog: EventLog;
+  examples: Observable<readonly Example[]>;
   feedback: FeedbackStore;
   images: ImageLibrary;
   projects: ProjectsStore;
+  runtime: Runtime;
+  security: SecurityService;
   settings: SettingsStore;
+  widgetClipboard: MutableObservable<WidgetClipboard | null>;
 }
 
 async function collectUsedImages(projects: ProjectsStore): Promise<Set<string> | null> {
@@ -51,11 +70,14 @@ export async function createAppServices(
   const projects = new ProjectsStore(new ProjectRepository(database), clock);
   projects.loaded.catch(feedback.showError);
 
+  const examples = createObservable<readonly Example[]>([]);
   function applyLanguage(): void {
     const { language } = settings.store.getState();
     const preferredCodes =
       language === 'system' ? dependencies.getPreferredLanguages() : [language];
     void translations.changeLanguage(selectLanguage(preferredCodes));
+    examples.set(createExamples(translations));
+    projects.setExamples(examples.get().map((example) => example.document));
   }
   applyLanguage();
   settings.store.subscribe((current, previous) => {
@@ -75,6 +97,38 @@ export async function createAppServices(
   const images = new ImageLibrary(imageFiles, imagePicker, calculateSha256);
   images.deleteUnusedImages(() => collectUsedImages(projects)).catch(console.warn);
 
+  const historyDatabase = new Database(await dependencies.openDatabase(HISTORY_DATABASE_NAME));
+  await historyDatabase.migrate(HISTORY_MIGRATIONS);
+  const eventLog = createEventLog(historyDatabase);
+  projects.subscribeToDeletions((projectId) => {
+    eventLog.deleteProjectEvents(projectId).catch(feedback.showError);
+  });
+
+  const { crypto, secrets } = dependencies;
+  const transport = dependencies.createTransport(() => settings.store.getState().isWifiOnly);
+  const security = new SecurityService({
+    clock,
+    createId,
+    crypto,
+    deviceState,
+    secrets,
+    transport,
+  });
+  watchDeletedConnections(projects, security.credentials, feedback.showError).catch(
+    feedback.showError,
+  );
+
+  const runtime = createRuntime({
+    clock,
+    createDriver: createDriverFactory({ clock, security, transport }),
+    createId,
+    deviceState,
+    eventLog,
+    isActive,
+    isOnline,
+    resolveAddress: resolveTagAddress,
+  });
+
   isActive.subscribe(() => void (isActive.get() ? entitlements.refresh() : projects.flush()));
 
   return {
@@ -83,6 +137,8 @@ export async function createAppServices(
     createId,
     deviceState,
     entitlements,
+    eventLog,
+    examples,
     feedback,
     fileExchange,
     haptics,
@@ -90,6 +146,9 @@ export async function createAppServices(
     isActive,
     isOnline,
     projects,
+    runtime,
+    security,
     settings,
+    widgetClipboard: createObservable<WidgetClipboard | null>(null),
   };
 }

@@ -1,4 +1,5 @@
 // The app's settings, in grouped cards.
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -19,6 +20,7 @@ const POLL_INTERVALS_MS = [100, 250, 500, 1000, 2000, 5000, 10_000];
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { appVersion, entitlements, settings } = useAppServices();
+  const navigation = useNavigation();
   const values = useStore(settings.store);
   const tier = useTier();
   const systemOption = { value: 'system' as const, label: t('settings.systemDefault') };
@@ -79,6 +81,13 @@ export function SettingsScreen(): ReactElement {
             }))}
             value={values.defaultPollMs}
             onChange={(defaultPollMs) => settings.update({ defaultPollMs })}
+          />
+          <ListRow
+            hasChevron
+            icon="verified-user"
+            title={t('certificates.title')}
+            subtitle={t('certificates.settingsHelp')}
+            onPress={() => navigation.navigate('Certificates')}
           />
           {Platform.OS === 'android' && (
             <SwitchField

@@ -1,0 +1,138 @@
+// The home screen: the user's projects.
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { Button } from '../../components/Button';
+import { CardGrid } from '../../components/CardGrid';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/fields/SearchField';
+import { FloatingButton } from '../../components/FloatingButton';
+import { IconButton } from '../../components/IconButton';
+import { NameSheet } from '../../components/NameSheet';
+import { NoMatchState } from '../../components/NoMatchState';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { TopBar } from '../../components/TopBar';
+import { filterByQuery } from '../../domain/filterByQuery';
+import { useAppServices } from '../../hooks/useAppServices';
+import { useFocusedStore } from '../../hooks/useFocusedStore';
+import { useProjectActions } from '../../hooks/useProjectActions';
+import { useTierGuard } from '../../hooks/useTierGuard';
+import { spacing } from '../../theme/tokens';
+import { ProjectCard } from './ProjectCard';
+import { ProjectMenu } from './ProjectMenu';
+import { UnreadableProjectCard } from './UnreadableProjectCard';
+
+const MIN_CARD_WIDTH = 300;
+
+export function ProjectsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { projects } = useAppServices();
+  const { createProject, suggestName } = useProjectActions();
+  const requestAccess = useTierGuard();
+  const [isLoading, unreadableProjects] = useStore(
+    projects.store,
+    useShallow((state) => [state.isLoading, state.unreadableProjects] as const),
+  );
+  const documentsById = useFocusedStore(projects.store, (state) => state.documents);
+  const [query, setQuery] = useState<string | null>(null);
+  const [isNaming, setIsNaming] = useState(false);
+  const [menuProjectId, setMenuProjectId] = useState('');
+
+  const documents = Object.values(documentsById)
+    .filter(({ project }) => !project.isExample)
+    .sort((left, right) => right.project.updatedAt.localeCompare(left.project.updatedAt));
+  const matches = filterByQuery(documents, query ?? '', ({ project }) => [project.name]);
+  const isEmpty = !isLoading && documents.length + unreadableProjects.length === 0;
+  const menuDocument = documentsById[menuProjectId];
+
+  async function startNewProject(): Promise<void> {
+    setIsNaming(await requestAccess({ kind: 'createProject' }));
+  }
+
+  async function finishNewProject(name: string): Promise<void> {
+    const document = await createProject(name);
+    if (!document) return;
+    setIsNaming(false);
+    navigation.navigate('Project', { projectId: document.project.id });
+  }
+
+  const searchButton = (documents.length > 1 || query !== null) && (
+    <IconButton
+      isOnTopBar
+      icon={query === null ? 'search' : 'search-off'}
+      label={t('actions.search')}
+      onPress={() => setQuery(query === null ? '' : null)}
+    />
+  );
+
+  return (
+    <Screen topBar={<TopBar title={t('app.tabs.Projects')} actions={searchButton} />}>
+      {query !== null && (
+        <View style={styles.search}>
+          <SearchField autoFocus label={t('projects.search')} value={query} onChange={setQuery} />
+        </View>
+      )}
+      {isEmpty ? (
+        <EmptyState
+          illustration="panel"
+          title={t('projects.empty.title')}
+          text={t('projects.empty.text')}
+        >
+          <Button label={t('projects.new')} onPress={startNewProject} />
+          <Button
+            variant="secondary"
+            label={t('projects.openExamples')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Examples' })}
+          />
+        </EmptyState>
+      ) : query && matches.length === 0 ? (
+        <NoMatchState query={query} />
+      ) : (
+        <CardGrid
+          items={matches}
+          getKey={({ project }) => project.id}
+          minCardWidth={MIN_CARD_WIDTH}
+          renderCard={(document, width) => (
+            <ProjectCard
+              document={document}
+              width={width}
+              onOpen={() => navigation.navigate('Project', { projectId: document.project.id })}
+              onOpenMenu={() => setMenuProjectId(document.project.id)}
+            />
+          )}
+          footer={
+            <View style={styles.footer}>
+              {isLoading && <Skeleton blockCount={2} blockHeight={236} />}
+              {unreadableProjects.map((project) => (
+                <UnreadableProjectCard key={project.id} project={project} />
+              ))}
+            </View>
+          }
+        />
+      )}
+      {!isEmpty && !isLoading && (
+        <FloatingButton isAboveTabBar label={t('projects.new')} onPress={startNewProject} />
+      )}
+      {isNaming && (
+        <NameSheet
+          title={t('projects.new')}
+          initialName={suggestName(t('projects.defaultName'))}
+          submitLabel={t('actions.create')}
+          onSubmit={finishNewProject}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+      {menuDocument && <ProjectMenu document={menuDocument} onClose={() => setMenuProjectId('')} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { padding: spacing.lg, paddingBottom: 0 },
+  footer: { gap: spacing.md },
+});

@@ -1,0 +1,43 @@
+// One tag of a list, with its live value.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+import type { TagEntry } from '../../domain/documentQueries';
+import { useFormatMessage } from '../../hooks/useFormatMessage';
+import { useLocale } from '../../hooks/useLocale';
+import { formatPreviewNumber } from './formatPreviewNumber';
+import { isTagFault } from './isTagFault';
+import { TagValueText } from './TagValueText';
+import { useLiveValue, type SharedTagPreview } from './useTagPreview';
+
+interface TagRowProps extends Partial<ListRowProps> {
+  entry: TagEntry;
+  preview: SharedTagPreview | null;
+}
+
+export function TagRow({ entry, preview, ...rowProps }: TagRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { decimalSeparator } = useLocale();
+  const formatMessage = useFormatMessage();
+  const value = useLiveValue(preview, entry);
+  const { tag } = entry;
+  const scale =
+    tag.scaleMul === 1 ? '' : ` × ${formatPreviewNumber(tag.scaleMul, decimalSeparator)}`;
+  const details = [tag.address, tag.dataType + scale, tag.access !== 'Read' && t('tags.writable')];
+  const subtitle = rowProps.subtitle ?? details.filter(Boolean).join(' · ');
+  return (
+    <ListRow
+      title={tag.name}
+      {...rowProps}
+      subtitle={isTagFault(value) ? `${subtitle}\n${formatMessage(value.reason)}` : subtitle}
+      trailing={
+        tag.isMissingFromSource ? (
+          <Badge hasDot tone="warning" label={t('tags.needsReview')} />
+        ) : (
+          <TagValueText value={value} unit={tag.unit} />
+        )
+      }
+    />
+  );
+}

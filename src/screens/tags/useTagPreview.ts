@@ -1,0 +1,69 @@
+// Live, read-only values for a screen. A tag is polled while a component shows it.
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
+import type { TagEntry } from '../../domain/documentQueries';
+import { useAppServices } from '../../hooks/useAppServices';
+import type { TagPreview } from '../../runtime/runtime';
+import type { TagValue } from '../../runtime/tagValue';
+
+export interface SharedTagPreview {
+  source: TagPreview;
+  /** Polls entry until the returned function is called. */
+  watch(entry: TagEntry): () => void;
+  close(): void;
+}
+
+function sharePreview(source: TagPreview): SharedTagPreview {
+  const watches = new Set<{ entry: TagEntry }>();
+  let isUpdateQueued = false;
+  let isClosed = false;
+
+  // The rows of one render change the polled set once.
+  function queueUpdate(): void {
+    if (isUpdateQueued) return;
+    isUpdateQueued = true;
+    queueMicrotask(() => {
+      isUpdateQueued = false;
+      const entries = new Map([...watches].map(({ entry }) => [entry.tag.id, entry]));
+      if (!isClosed) source.setTags([...entries.values()]);
+    });
+  }
+
+  return {
+    source,
+    watch(entry) {
+      const watch = { entry };
+      watches.add(watch);
+      queueUpdate();
+      return () => {
+        watches.delete(watch);
+        queueUpdate();
+      };
+    },
+    close() {
+      isClosed = true;
+      source.close();
+    },
+  };
+}
+
+/** Null while isEnabled is false, which also lets go of the sockets. */
+export function useTagPreview(projectId: string, isEnabled = true): SharedTagPreview | null {
+  const { runtime } = useAppServices();
+  const preview = useMemo(
+    () => (isEnabled ? sharePreview(runtime.openPreview(projectId)) : null),
+    [isEnabled, projectId, runtime],
+  );
+  useEffect(() => () => preview?.close(), [preview]);
+  return preview;
+}
+
+/** The tag and connection of entry must keep their identity between renders. */
+export function useLiveValue(preview: SharedTagPreview | null, entry: TagEntry): TagValue | null {
+  const { tag, connection } = entry;
+  useEffect(() => preview?.watch({ tag, connection }), [preview, tag, connection]);
+  const subscribe = useCallback(
+    (listener: () => void) => preview?.source.subscribe(tag.id, listener) ?? (() => undefined),
+    [preview, tag.id],
+  );
+  return useSyncExternalStore(subscribe, () => preview?.source.getValue(tag.id) ?? null);
+}
