@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
-import { formatNumber } from '../../domain/formatNumber';
+import { formatNumber, roundHalfAwayFromZero } from '../../domain/formatNumber';
 import { Drawing } from '../drawing/Drawing';
 import { DrawingContext, insetRect } from '../drawing/DrawingContext';
 import { FittedText } from '../drawing/FittedText';
@@ -18,6 +18,7 @@ import { useTrendSeries } from './useTrendSeries';
 
 const AXIS_FRACTIONS = [0, 0.5, 1] as const;
 const TIME_ALIGNMENTS = ['left', 'center', 'right'] as const;
+const MAX_AXIS_DECIMALS = 9;
 const MAX_WINDOW_WITH_SECONDS = 300;
 
 function describeWindow(windowSeconds: number, t: TFunction): string {
@@ -49,7 +50,7 @@ export function Trend(content: WidgetComponentProps<'trend'>): ReactElement {
   };
   const valueLabels = AXIS_FRACTIONS.map((fraction) =>
     formatNumber(
-      Number((max - (max - min) * fraction).toPrecision(10)),
+      roundHalfAwayFromZero(max - (max - min) * fraction, MAX_AXIS_DECIMALS),
       undefined,
       source.decimalSeparator,
     ),

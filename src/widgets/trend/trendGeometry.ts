@@ -1,5 +1,4 @@
 // From trend samples to an axis range and SVG paths.
-import { scaleLinear } from 'd3-scale';
 import { clamp, type Point, type Rect } from '../../domain/geometry';
 import type { TrendSample } from '../../runtime/tagValue';
 
@@ -27,8 +26,9 @@ export function calculateValueRange(
     if (limits.min === undefined) low -= margin;
     if (limits.max === undefined) high += margin;
   }
-  const [niceLow = low, niceHigh = high] = scaleLinear().domain([low, high]).nice(4).domain();
-  return [limits.min ?? niceLow, limits.max ?? niceHigh];
+  const magnitude = 10 ** Math.floor(Math.log10((high - low) / 5));
+  const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude * 5 >= high - low) ?? 10);
+  return [limits.min ?? Math.floor(low / step) * step, limits.max ?? Math.ceil(high / step) * step];
 }
 
 /** Keeps the highest and the lowest point of each screen column, so that no peak is lost. */
