@@ -47,7 +47,7 @@ export function useRunMode(context: PanelModeContext): RunMode {
       text: t('run.example.text'),
       confirmLabel: t('run.example.copy'),
     });
-    if (isConfirmed) await copyExample(document);
+    if (isConfirmed) await copyExample(document, panel.id);
   }
 
   return {
