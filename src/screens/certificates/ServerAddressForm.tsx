@@ -29,7 +29,7 @@ export function ServerAddressForm({ onSubmit }: ServerAddressFormProps): ReactEl
         label={t('certificates.import.host')}
         help={t('certificates.import.hostHelp')}
       />
-      <FormNumberField name="port" label={t('certificates.import.port')} />
+      <FormNumberField isNaturalNumber name="port" label={t('certificates.import.port')} />
       <Button
         label={t('certificates.import.next')}
         onPress={form.handleSubmit((endpoint) => onSubmit(endpoint))}
