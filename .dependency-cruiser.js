@@ -44,7 +44,7 @@ module.exports = {
       name: 'no-vague-module-names',
       severity: 'error',
       from: {},
-      to: { path: '^src/(.*/)?(utils|helpers|common)(/|\\.)' },
+      to: { path: '^src.*/(utils|helpers|common)[/.]' },
     },
     { name: 'no-web-variants', severity: 'error', from: {}, to: { path: '^src/.*\\.web\\.' } },
   ],
