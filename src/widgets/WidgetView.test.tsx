@@ -19,11 +19,11 @@ const createGood = (value) => ({ quality: 'Good', value });
 const subscribeToNothing = () => () => undefined;
 
 /** Without values, the widget shows samples. The first binding role gets the tag "main". */
-function renderWidget(fields, values, { status = {}, ...viewProps } = {}) {
+function renderWidget(fields, values, { status = {}, isBound = true, ...viewProps } = {}) {
   const role = getWidgetDefinition(fields.type).bindings[0]?.role;
   const widget = buildWidget({
     ...fields,
-    bindings: { ...(role && { [role]: 'main' }), ...fields.bindings },
+    bindings: { ...(isBound && { [role]: 'main' }), ...fields.bindings },
   });
   const observable = createObservable(values);
   const live = values && {
@@ -93,7 +93,7 @@ test('a widget whose tag was deleted shows "?" also in design mode', () => {
 });
 
 test('a widget that was never bound shows "?" in run mode', () => {
-  renderWidget({ type: 'lamp', bindings: { value: undefined } }, {});
+  renderWidget({ type: 'lamp' }, {}, { isBound: false });
   expect(screen.getByText('?')).toBeTruthy();
 });
 

@@ -1,5 +1,5 @@
 // Divides a widget into its caption and its body.
-import type { Rect, Size } from '../../domain/geometry';
+import { clamp, type Rect, type Size } from '../../domain/geometry';
 
 export const CARD_RADIUS = 12;
 export const CAPTION_FONT_SIZE = 12;
@@ -28,7 +28,8 @@ export interface CardOptions {
 export function calculateDetailScale({ w, h }: Size, defaultSize: Size): number {
   const growth = Math.min(w / defaultSize.w, h / defaultSize.h);
   if (growth >= MIN_GROWTH) return growth;
-  return Math.max(MIN_DETAIL_SCALE, Math.min(1, w / COMPACT_SIZE.w, h / COMPACT_SIZE.h));
+  const compactHeight = Math.min(COMPACT_SIZE.h, defaultSize.h);
+  return clamp(Math.min(w / COMPACT_SIZE.w, h / compactHeight), MIN_DETAIL_SCALE, 1);
 }
 
 /** The caption is above the body. On a low card it is beside it, if allowsRow, or else left out. */

@@ -78,7 +78,7 @@ export function Trend(content: WidgetComponentProps<'trend'>): ReactElement {
       <TrendLegend
         rect={{ ...headerRect, w: headerRect.w - markerWidth }}
         caption={captionRect ? props.caption || describeWindow(props.windowSeconds, t) : ''}
-        series={props.isLegendVisible ? series : []}
+        series={props.isLegendVisible ? series.filter(({ name, isBad }) => name || isBad) : []}
         palette={palette}
         detailScale={detailScale}
       />
