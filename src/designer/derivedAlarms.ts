@@ -1,12 +1,10 @@
 // Alarms that the Designer derives: from a widget's threshold, or from those of another tag.
-import { MAX_ALARMS_PER_PROJECT, type Alarm } from '../domain/alarm';
+import { MAX_ALARM_MESSAGE_LENGTH, MAX_ALARMS_PER_PROJECT, type Alarm } from '../domain/alarm';
 import { upsertItems } from '../domain/documentEdits';
 import type { CreateId } from '../domain/fieldSchemas';
 import { ReasonError } from '../domain/message';
 import type { ProjectDocument } from '../domain/projectDocument';
 import type { Threshold } from '../widgets/propSchemas';
-
-const MAX_MESSAGE_LENGTH = 120;
 
 type AlarmCondition = Pick<Alarm, 'tagId' | 'condition' | 'limit'>;
 
@@ -34,7 +32,7 @@ export function createThresholdAlarm(
   return {
     id,
     ...getThresholdCondition(threshold, tagId),
-    message: message.slice(0, MAX_MESSAGE_LENGTH).trim(),
+    message: message.slice(0, MAX_ALARM_MESSAGE_LENGTH).trim(),
     priority: isRedColor(threshold.color) ? 'high' : 'medium',
     deadband: 0,
     onDelaySeconds: 0,
@@ -51,7 +49,8 @@ export function copyAlarms(
   return alarms.flatMap((alarm) => {
     const tagId = newTagIds.get(alarm.tagId);
     if (!tagId || hasAlarm(alarms, { ...alarm, tagId })) return [];
-    const message = mapMessage(alarm.message).slice(0, MAX_MESSAGE_LENGTH).trim() || alarm.message;
+    const message =
+      mapMessage(alarm.message).slice(0, MAX_ALARM_MESSAGE_LENGTH).trim() || alarm.message;
     return [{ ...alarm, id: createId(), tagId, message }];
   });
 }

@@ -72,7 +72,7 @@ export const designer = {
   binding: {
     choose: 'Choose a tag',
     missing: 'Tag missing. Choose another',
-    remove: 'Remove {{role}}',
+    wrongType: 'This widget cannot use a tag of that data type',
     readTag: '{{name}} is set to Read, so this control cannot write to it.',
     makeWritable: 'Make writable',
     madeWritable: '{{name}} is now writable',
@@ -81,12 +81,9 @@ export const designer = {
   scale: {
     label: 'Scale',
     none: 'None',
-    summary: '× {{multiplier}} {{offset}}',
+
     title: 'Scale of {{name}}',
-    text: 'Shown value = raw × multiplier + offset. The scale belongs to the tag, so it changes every widget, write and alarm that uses it. Undo does not take it back.',
-    multiplier: 'Multiplier',
-    offset: 'Offset',
-    twoPoints: 'From two points',
+    text: 'The scale belongs to the tag, so it changes every widget, write and alarm that uses it. Undo does not take it back.',
   },
   thresholds: {
     above: '{{value}} and above',

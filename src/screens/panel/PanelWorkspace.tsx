@@ -10,7 +10,8 @@ import { createObservable } from '../../domain/observable';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useObservable } from '../../hooks/useObservable';
 import { createThemedStyles } from '../../theme/useTheme';
-import type { PanelModeContext, PanelModeSlots } from './panelMode';
+import { useDesignMode } from './design/useDesignMode';
+import type { PanelModeContext } from './panelMode';
 import { useRunMode } from './run/useRunMode';
 
 interface PanelWorkspaceProps extends Omit<
@@ -30,7 +31,8 @@ export function PanelWorkspace({ isEditing, ...props }: PanelWorkspaceProps): Re
 
   const context = { ...props, viewportController, previewRects };
   const runMode = useRunMode({ ...context, isActive: !isEditing });
-  const slots: PanelModeSlots = runMode;
+  const designMode = useDesignMode({ ...context, isActive: isEditing });
+  const slots = isEditing ? designMode : runMode;
   const dataSource = useProjectDataSource(props.document, runMode.liveData);
 
   return (

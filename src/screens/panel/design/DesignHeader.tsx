@@ -1,0 +1,55 @@
+// The top bar of design mode: the panel's name, its save state, undo, redo and Run.
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { TopBar } from '../../../components/TopBar';
+import { useObservable } from '../../../hooks/useObservable';
+import { useSaveState } from '../../../hooks/useProjectDocument';
+import type { DesignerProps } from './designer';
+
+interface DesignHeaderProps extends DesignerProps {
+  onBack(): void;
+  onRun(): void;
+}
+
+export function DesignHeader({ designer, onBack, onRun }: DesignHeaderProps): ReactElement {
+  const { editor, ui, panel, document } = designer;
+  const { t } = useTranslation();
+  const { undoSteps, redoSteps } = useObservable(editor.history);
+  const saveState = useSaveState(document.project.id);
+
+  function runPanel(): void {
+    Keyboard.dismiss();
+    ui.dock.set(null);
+    onRun();
+  }
+
+  return (
+    <TopBar
+      title={panel.name}
+      subtitle={t(`designer.saveStates.${saveState}`)}
+      onBack={onBack}
+      actions={
+        <>
+          <IconButton
+            isOnTopBar
+            icon="undo"
+            label={t('designer.undo')}
+            isDisabled={undoSteps.length === 0}
+            onPress={() => editor.undo()}
+          />
+          <IconButton
+            isOnTopBar
+            icon="redo"
+            label={t('designer.redo')}
+            isDisabled={redoSteps.length === 0}
+            onPress={() => editor.redo()}
+          />
+          <Button variant="accent" icon="play-arrow" label={t('actions.run')} onPress={runPanel} />
+        </>
+      }
+    />
+  );
+}
