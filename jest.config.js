@@ -8,6 +8,7 @@ const untranspiledPackages = [
   '@shopify',
   'd3-',
   'internmap',
+  'hexy',
 ];
 
 const sharedOptions = {
