@@ -1,0 +1,47 @@
+// The Runtime menu, view-only and the operator lock.
+export const lock = {
+  menu: {
+    title: 'Menu',
+    options: 'Runtime',
+    viewOnly: 'View only',
+    viewOnlyHelp: 'Controls write nothing.',
+    sound: 'Alarm sound',
+    vibration: 'Alarm vibration',
+    lock: 'Lock Runtime',
+    lockHelp: 'Leaving it then needs a PIN.',
+    unlock: 'Unlock Runtime',
+    unlockHelp: 'Runtime is locked with a PIN.',
+  },
+  viewOnlyReason: 'View only: the controls write nothing.',
+  locked: 'Runtime is locked.',
+  unlocked: 'Runtime is unlocked.',
+  gate: {
+    title: 'Runtime is locked',
+    text: 'This screen needs the PIN.',
+    back: 'Back to the panel',
+  },
+  setup: {
+    choose: 'Choose a PIN of {{min}} to {{max}} digits.',
+    repeat: 'Enter the same PIN again.',
+    enter: 'Enter this project’s PIN.',
+    warning: 'A forgotten PIN cannot be recovered. Export or back up your projects first.',
+    mismatch: 'The PINs differ. Start again.',
+    next: 'Next',
+    lock: 'Lock',
+    chooseNew: 'Choose a new PIN',
+  },
+  prompt: {
+    title: 'Enter the PIN',
+    unlock: 'The PIN unlocks Runtime.',
+    changeOption: 'This change needs the PIN. Runtime stays locked.',
+    trustCertificate: 'Trusting a certificate needs the PIN. Runtime stays locked.',
+    unlockAction: 'Unlock',
+    continueAction: 'Continue',
+  },
+  pad: {
+    digitCount_one: '{{count}} digit entered',
+    digitCount_other: '{{count}} digits entered',
+    wrong: 'Wrong PIN.',
+    throttled: 'Too many wrong PINs. Try again in {{seconds}} s.',
+  },
+};
