@@ -31,10 +31,7 @@ export function CanvasWidget(props: CanvasWidgetProps): ReactElement | null {
 
   if (!intersectRects(rect, visibleRect)) return null;
   return (
-    <View
-      collapsable={false}
-      style={[styles.frame, { left: x * zoom, top: y * zoom }]}
-    >
+    <View collapsable={false} style={[styles.frame, { left: x * zoom, top: y * zoom }]}>
       <WidgetView
         widget={isRedrawn ? previewWidget : widget}
         panelBackground={panelBackground}

@@ -1,6 +1,12 @@
 // The zoomable surface on which a panel is both designed and run.
 import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
-import { Dimensions, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  Dimensions,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +30,11 @@ export interface PanelCanvasProps extends PanelLayersProps {
   onTouchStart: CanvasTouchHandler;
   /** False while another screen or app is in front, which cancels the touches in progress. */
   isInForeground: boolean;
+}
+
+/** The gesture has handled the touch. It must not also become a click on the sheet that it opens. */
+function consumeTouch(event: GestureResponderEvent): void {
+  event.preventDefault();
 }
 
 export function PanelCanvas(props: PanelCanvasProps): ReactElement {
@@ -84,7 +95,7 @@ export function PanelCanvas(props: PanelCanvasProps): ReactElement {
       style={[styles.canvas, { backgroundColor: isEditing ? colors.canvas : panel.background }]}
     >
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.canvas}>
+        <View collapsable={false} onTouchEnd={consumeTouch} style={styles.canvas}>
           <WidgetDataContext value={dataSource}>
             {canvasSize.w > 0 && <PanelLayers {...layerProps} />}
           </WidgetDataContext>

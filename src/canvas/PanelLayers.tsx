@@ -11,10 +11,7 @@ import { PanelOutline } from './PanelOutline';
 import type { ViewportController } from './ViewportController';
 import { WidgetLayer } from './WidgetLayer';
 
-export interface PanelLayersProps extends Pick<
-  CanvasWidgetProps,
-  'previewRects' | 'onActivate'
-> {
+export interface PanelLayersProps extends Pick<CanvasWidgetProps, 'previewRects' | 'onActivate'> {
   panel: Panel;
   controller: ViewportController;
   /** Shows the grid, and the panel as a page on a desk. */

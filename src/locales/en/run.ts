@@ -42,7 +42,6 @@ export const run = {
   noTag: 'This widget has no tag. Pick one in Design.',
   deletedTag: 'The tag of this widget was deleted. Pick another in Design.',
   zoomIn: 'This control is too small to tap safely. Zoom in.',
-  written: '{{name}} set to {{value}}',
   on: 'On',
   off: 'Off',
   entry: {
@@ -53,7 +52,6 @@ export const run = {
     newValue: 'New value',
     newValueLabel: 'New value: {{value}}',
     newText: 'New text',
-    notANumber: 'Enter a number.',
     rounded: 'The tag will be set to {{value}}.',
     clamped: 'That does not fit the tag. The nearest value is {{value}}.',
     changeSign: 'Change sign',
