@@ -1,6 +1,7 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Image } from 'react-native';
 import Svg from 'react-native-svg';
 import { buildWidget } from '../../test/documentBuilders';
 import { createObservable } from '../domain/observable';
@@ -19,7 +20,11 @@ const createGood = (value) => ({ quality: 'Good', value });
 const subscribeToNothing = () => () => undefined;
 
 /** Without values, the widget shows samples. The first binding role gets the tag "main". */
-function renderWidget(fields, values, { status = {}, isBound = true, ...viewProps } = {}) {
+function renderWidget(
+  fields,
+  values,
+  { status = {}, isBound = true, imageUri = null, ...viewProps } = {},
+) {
   const role = getWidgetDefinition(fields.type).bindings[0]?.role;
   const widget = buildWidget({
     ...fields,
@@ -38,6 +43,7 @@ function renderWidget(fields, values, { status = {}, isBound = true, ...viewProp
   const source = {
     getTag: () => ({ name: 'Flow', unit: 'l/s' }),
     getPanelName: () => undefined,
+    loadImageUri: async () => imageUri,
     decimalSeparator: '.',
     live,
   };
@@ -162,6 +168,23 @@ test.each([
 ])('a %s alarm has its own shape', (alarmPriority, iconName) => {
   renderWidget({ type: 'numericDisplay' }, { main: createGood(1) }, { status: { alarmPriority } });
   expect(listIconNames()).toEqual([iconName]);
+});
+
+test('an image is loaded by its hash', async () => {
+  renderWidget({ type: 'image', props: { imageHash: 'a'.repeat(64) } }, undefined, {
+    isBound: false,
+    imageUri: 'file:///plant.png',
+  });
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: 'file:///plant.png' }),
+  );
+});
+
+test('an image that this device lacks shows a placeholder', async () => {
+  renderWidget({ type: 'image', props: { imageHash: 'a'.repeat(64) } }, undefined, {
+    isBound: false,
+  });
+  await waitFor(() => expect(listIconNames()).toEqual(['broken-image']));
 });
 
 test('a dragged slider keeps showing the value that was read back', () => {

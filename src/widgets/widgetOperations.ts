@@ -34,6 +34,7 @@ export function resolveControlAction(widget: Widget, input: ControlInput): Contr
 /** The user's own name for the widget, else tagName. Empty if it has neither. */
 export function getWidgetCaption({ props }: Widget, tagName = ''): string {
   if ('caption' in props) return props.caption || tagName;
+  if ('description' in props) return props.description || tagName;
   return ('text' in props && props.text) || tagName;
 }
 
