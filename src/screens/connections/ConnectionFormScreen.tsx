@@ -92,6 +92,7 @@ export function ConnectionFormScreen({
     const subscription = form.watch(resetTest);
     return () => subscription.unsubscribe();
   }, [form, resetTest]);
+  useEffect(resetTest, [login.draft, resetTest]);
 
   function changeProtocol(newProtocol: Protocol): void {
     if (newProtocol === protocol) return;

@@ -14,7 +14,8 @@ import {
 } from '../transport/UaConnection';
 import { ChannelCodec, type ChannelSecurity } from './ChannelCodec';
 
-const MAX_OUTSTANDING_COUNT = 4;
+/** 500 tags at the default limit of 100 nodes a read, and a write that need not wait for them. */
+const MAX_OUTSTANDING_COUNT = 6;
 const RENEWAL_FRACTION = 0.75;
 const MIN_RENEWAL_DELAY_MS = 500;
 /** Room for the type id and the request header with its authentication token. */
