@@ -9,6 +9,9 @@ import { darkTheme, ThemeContext } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+/** Clears a top bar that has a chip row. */
+const TOP_OFFSET = 118;
+
 const TOAST_ICONS = {
   info: { name: 'info', color: 'primary' },
   success: { name: 'check-circle', color: 'success' },
@@ -22,7 +25,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   return (
     <ThemeContext value={darkTheme}>
-      <View style={[styles.container, { top: top + 68 }]}>
+      <View style={[styles.container, { top: top + TOP_OFFSET }]}>
         <View role="alert" aria-live="polite" style={styles.toast}>
           <Icon size={20} {...TOAST_ICONS[toast.tone]} />
           <AppText style={styles.text}>{toast.text}</AppText>

@@ -12,7 +12,7 @@ import type { ProjectDocument } from '../../domain/projectDocument';
 import { useCopyExample } from '../../hooks/useCopyExample';
 import { spacing } from '../../theme/tokens';
 
-const THUMBNAIL_HEIGHT = 196;
+const THUMBNAIL_HEIGHT = 222;
 
 interface ExampleCardProps {
   document: ProjectDocument;

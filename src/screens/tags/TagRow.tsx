@@ -29,6 +29,7 @@ export function TagRow({ entry, preview, ...rowProps }: TagRowProps): ReactEleme
   return (
     <ListRow
       title={tag.name}
+      subtitleLineCount={5}
       {...rowProps}
       subtitle={isTagFault(value) ? `${subtitle}\n${formatMessage(value.reason)}` : subtitle}
       trailing={

@@ -4,7 +4,7 @@ import { clamp } from '../../domain/geometry';
 
 const SIGNIFICANT_DIGIT_COUNT = 5;
 const MIN_FIXED_MAGNITUDE = 1e-4;
-const MAX_FIXED_MAGNITUDE = 2 ** 53;
+const MAX_FIXED_MAGNITUDE = 1e11;
 
 /** A tiny or huge value, as a wrong byte order gives, must not look like 0 or fill the row. */
 export function formatPreviewNumber(value: number, decimalSeparator: string): string {

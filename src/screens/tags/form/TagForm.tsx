@@ -2,9 +2,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { SwitchField } from '../../../components/fields/SwitchField';
 import { TextField } from '../../../components/fields/TextField';
 import { IconButton } from '../../../components/IconButton';
@@ -24,7 +23,8 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useEditProject } from '../../../hooks/useEditProject';
 import { canMakeWritable } from '../../../services/tags/tagRules';
-import { MAX_CONTENT_WIDTH, spacing } from '../../../theme/tokens';
+import { MAX_CONTENT_WIDTH } from '../../../theme/tokens';
+import { createThemedStyles } from '../../../theme/useTheme';
 import { PreviewStatusNotice } from '../PreviewStatusNotice';
 import { useDeleteTags } from '../useDeleteTags';
 import { useTagPreview } from '../useTagPreview';
@@ -61,6 +61,7 @@ function createBlankTag(id: string, previousTag: Tag | undefined): Tag {
 export function TagForm({ document, connection, storedTag }: TagFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const { createId, feedback } = useAppServices();
   const editProject = useEditProject(document.project.id);
   const deleteTags = useDeleteTags(document);
@@ -125,7 +126,7 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
       }
     >
       <View style={styles.preview}>
-        <Card>
+        <View style={styles.previewContent}>
           {previewTag ? (
             <LiveValueRow entry={{ tag: previewTag, connection }} preview={preview} />
           ) : (
@@ -135,7 +136,7 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
               subtitle={t('tags.form.previewHint')}
             />
           )}
-        </Card>
+        </View>
       </View>
       <ScrollBody key={values.id} footer={footer}>
         {values.isMissingFromSource && (
@@ -179,12 +180,11 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   preview: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
-});
+  previewContent: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+}));
