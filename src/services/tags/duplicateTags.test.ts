@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { buildLinkedDocument } from '../../../test/buildLinkedDocument';
+import { addConnectionCopy, duplicateTags } from './duplicateTags';
+
+const document = buildLinkedDocument();
+const [connection] = document.connections;
+
+function duplicate(options = {}, tags = connection.tags) {
+  const defaults = {
+    name: { find: 'D1', replaceWith: 'D2' },
+    address: { find: '', replaceWith: '' },
+    addressOffset: 10,
+    copyCount: 1,
+  };
+  return duplicateTags(document, connection, tags, { ...defaults, ...options }, randomUUID);
+}
+
+const haveReason = (key) => expect.objectContaining({ reason: expect.objectContaining({ key }) });
+
+test('eleven copies count up the name and repeat the offset', () => {
+  const { copies } = duplicate({ copyCount: 11 });
+  expect(copies).toHaveLength(33);
+  expect(copies[30]).toMatchObject({ name: 'D12_Speed', address: '40111' });
+});
+
+test('each copy gets its own alarm, under its own name', () => {
+  const { document: edited, copies } = duplicate({ copyCount: 2 });
+  expect(edited.alarms.slice(1)).toMatchObject([
+    { tagId: copies[0].id, message: 'D2 too fast' },
+    { tagId: copies[3].id, message: 'D3 too fast' },
+  ]);
+});
+
+test('a copy uses the copy of its scale factor', () => {
+  const [speed, factor] = duplicate().copies;
+  expect(speed.scaleFactorTagId).toBe(factor.id);
+});
+
+test.each([
+  ['no offset', { addressOffset: 0 }, 'tags.duplicate.addressUnchanged'],
+  ['an offset into the originals', { addressOffset: 2 }, 'tags.duplicate.addressUnchanged'],
+  ['an offset past the range', { addressOffset: 70_000 }, 'tags.duplicate.addressOutOfRange'],
+  [
+    'a part that a name lacks',
+    { name: { find: 'Speed', replaceWith: 'X' } },
+    'tags.duplicate.nameUnchanged',
+  ],
+  ['more than 500 tags', { copyCount: 166 }, 'validation.tagLimit'],
+])('%s is refused', (_name, options, key) => {
+  expect(() => duplicate(options)).toThrow(haveReason(key));
+});
+
+test('a copy of a connection refers to none of the original tags', () => {
+  const copy = { ...connection, id: 'copy', name: 'Drive 2' };
+  const edited = addConnectionCopy(document, connection, copy, randomUUID);
+  const [speed, factor] = edited.connections[1].tags;
+  expect(speed.scaleFactorTagId).toBe(factor.id);
+  expect(edited.alarms[1]).toMatchObject({ tagId: speed.id, message: 'Drive 2: D1 too fast' });
+});
