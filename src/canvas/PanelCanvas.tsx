@@ -1,7 +1,7 @@
 // The zoomable surface on which a panel is both designed and run.
 import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import {
-  Dimensions,
+  useWindowDimensions,
   StyleSheet,
   View,
   type GestureResponderEvent,
@@ -23,6 +23,8 @@ import { useCanvasGesture } from './useCanvasGesture';
 import { ZoomPill } from './ZoomPill';
 
 const PAGE_MARGIN = spacing.md;
+/** The window's new size and the layouts that follow from it arrive in any order within this time. */
+const ROTATION_DURATION_MS = 500;
 
 export interface PanelCanvasProps extends PanelLayersProps {
   clock: Clock;
@@ -34,7 +36,7 @@ export interface PanelCanvasProps extends PanelLayersProps {
 
 /** The gesture has handled the touch. It must not also become a click on the sheet that it opens. */
 function consumeTouch(event: GestureResponderEvent): void {
-  event.preventDefault();
+  if (event.cancelable) event.preventDefault();
 }
 
 export function PanelCanvas(props: PanelCanvasProps): ReactElement {
@@ -47,7 +49,8 @@ export function PanelCanvas(props: PanelCanvasProps): ReactElement {
     () => ({ w: panel.width, h: panel.height }),
     [panel.width, panel.height],
   );
-  const measuredWindowWidth = useRef<number | null>(null);
+  const windowWidth = useWindowDimensions().width;
+  const rotationEndMs = useRef(0);
   const viewportSequenceId = useSharedValue(-1);
   const router = useMemo(
     () => new TouchRouter(clock, (sequenceId) => viewportSequenceId.set(sequenceId)),
@@ -78,14 +81,18 @@ export function PanelCanvas(props: PanelCanvasProps): ReactElement {
     controller.setPanelSize(panelSize);
     if (controller.canvasSize.get().w > 0) controller.fitPanel();
   }, [controller, panel.id, panelSize]);
+  useLayoutEffect(() => {
+    const frame = controller.canvasFrame.get();
+    if (frame.w === 0) return;
+    rotationEndMs.current = clock.getMonotonicMs() + ROTATION_DURATION_MS;
+    controller.setCanvasFrame(frame, true);
+  }, [clock, controller, windowWidth]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A covered screen can be laid out with no size.
     if (layout.width === 0 || layout.height === 0) return;
-    const windowWidth = Dimensions.get('window').width;
     const frame = { x: layout.x, y: layout.y, w: layout.width, h: layout.height };
-    controller.setCanvasFrame(frame, windowWidth !== measuredWindowWidth.current);
-    measuredWindowWidth.current = windowWidth;
+    controller.setCanvasFrame(frame, clock.getMonotonicMs() < rotationEndMs.current);
   }
 
   return (
