@@ -30,7 +30,7 @@ export const certificates = {
   own: {
     section: 'This app',
     title: 'This app’s certificate',
-    rowHelp: 'A server must trust it for Sign and for Sign and encrypt',
+    rowHelp: 'A secured server must trust it too',
     text: 'Share the file and add it to the server’s trusted certificates. Or tap Test once, then accept it in the server’s list of rejected certificates.',
     share: 'Share certificate',
   },

@@ -42,7 +42,9 @@ export function CertificateFacts(props: CertificateFactsProps): ReactElement {
       {facts.map(([name, value]) =>
         value ? (
           <View key={name} accessible style={styles.fact}>
-            <AppText color="secondaryText">{t(`certificates.details.${name}`)}</AppText>
+            <AppText color="secondaryText" style={styles.label}>
+              {t(`certificates.details.${name}`)}
+            </AppText>
             <AppText numberOfLines={3} style={styles.value}>
               {value}
             </AppText>
@@ -62,5 +64,6 @@ export function CertificateFacts(props: CertificateFactsProps): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   fact: { flexDirection: 'row', gap: spacing.lg },
+  label: { flexShrink: 0, maxWidth: '50%' },
   value: { flex: 1, textAlign: 'right', fontFamily: fonts.semibold },
 });

@@ -1,5 +1,6 @@
 // One field for the server's URL, which sets the connection's host, port and endpoint URL.
 import { useState, type ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/fields/TextField';
 import { useFormField } from '../../../components/fields/useFormField';
@@ -11,6 +12,7 @@ import {
 
 export function EndpointUrlField(): ReactElement {
   const { t } = useTranslation();
+  const { trigger } = useFormContext();
   const host = useFormField<string>('host');
   const port = useFormField<number>('port');
   const endpointUrl = useFormField<string | undefined>('params.endpointUrl');
@@ -27,6 +29,8 @@ export function EndpointUrlField(): ReactElement {
     host.onChange(parsed?.host ?? '');
     port.onChange(parsed?.port ?? OPC_UA_DEFAULT_PORT);
     endpointUrl.onChange(parsed?.endpointUrl ?? '');
+    // The form revalidates by itself only after a submit, not after "Find endpoints".
+    if (host.error || port.error) void trigger(['host', 'port']);
   }
 
   return (
