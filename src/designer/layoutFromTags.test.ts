@@ -47,11 +47,17 @@ test('keeps the tags of one piece of equipment together, readings first', () => 
   ].map(([name, access]) => buildTag({ id: name, name, access }));
   const [, ...widgets] = addWidgetsFromTags(buildPanel(), tags, randomUUID).widgets;
   expect(widgets.map(({ bindings }) => bindings.value)).toEqual([
+    'P102_Run',
     'Level',
     'P101_Run',
     'P101_Start',
-    'P102_Run',
   ]);
+});
+
+test('each piece of equipment starts its own row', () => {
+  const tags = ['Level', 'P101_Run', 'P101_Speed'].map((name) => buildTag({ name }));
+  const [, ...widgets] = addWidgetsFromTags(buildPanel(), tags, randomUUID).widgets;
+  expect(widgets.map(({ y }) => y)).toEqual([48, 144, 144]);
 });
 
 test('starts below the existing widgets', () => {

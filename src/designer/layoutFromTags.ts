@@ -12,8 +12,10 @@ import { createWidgetFromTag } from './widgetFromTag';
 const MIN_COLUMN_WIDTH = 168;
 const MIN_COLUMN_COUNT = 2;
 const TITLE_HEIGHT = 32;
-/** The first height at which everything fits the panel is used. */
-const CARD_HEIGHTS = [72, 64, 56];
+const GROUP_GAP = 24;
+const CARD_HEIGHT = 72;
+/** Used when cards of the normal height would not fit the panel. */
+const COMPACT_CARD_HEIGHT = 64;
 const TYPE_ORDER: readonly WidgetType[] = [
   'dialGauge',
   'numericDisplay',
@@ -26,14 +28,21 @@ const TYPE_ORDER: readonly WidgetType[] = [
 /** A prefix such as P101, Pump2 or Motor[3]. */
 const EQUIPMENT_PREFIX = /^([A-Za-z]+[-_ []?\d+\]?)[\s_.]/;
 
-/** The tags of no equipment come first. */
+/** The tags of no equipment come first, with those that are alone in theirs. */
 function groupByEquipment(tags: readonly Tag[]): Tag[][] {
-  const groups = new Map<string, Tag[]>([['', []]]);
+  const tagsByPrefix = new Map<string, Tag[]>();
   for (const tag of tags) {
-    const prefix = EQUIPMENT_PREFIX.exec(tag.name)?.[1] ?? '';
-    groups.set(prefix, [...(groups.get(prefix) ?? []), tag]);
+    const prefix = EQUIPMENT_PREFIX.exec(tag.name)?.[1];
+    if (prefix) tagsByPrefix.set(prefix, [...(tagsByPrefix.get(prefix) ?? []), tag]);
   }
-  return [...groups.values()];
+  const groups = [...tagsByPrefix.values()].filter((group) => group.length > 1);
+  const groupedTags = new Set(groups.flat());
+  const otherTags = tags.filter((tag) => !groupedTags.has(tag));
+  return otherTags.length > 0 ? [otherTags, ...groups] : groups;
+}
+
+function measureBottom(widgets: readonly Widget[]): number {
+  return Math.max(...widgets.map((widget) => widget.y + widget.h));
 }
 
 /** Puts each widget in the shortest column. A dial is as tall as two cards. */
@@ -43,18 +52,25 @@ function arrangeGrid(widgets: Widget[], width: number, top: number, cardHeight: 
   const columnCount = Math.max(MIN_COLUMN_COUNT, fittingCount);
   const columnPitch = Math.floor(gridWidth / columnCount);
   const columnTops = new Array<number>(columnCount).fill(top);
-  return widgets.map((widget) => {
+  return widgets.map((widget, index) => {
     const y = Math.min(...columnTops);
     const columnIndex = columnTops.indexOf(y);
+    // A last card that would be alone in its row takes two columns, which leaves no hole on a phone.
+    const isAlone = index > 0 && index === widgets.length - 1 && Math.max(...columnTops) === y;
+    const w = columnPitch * (isAlone ? 2 : 1) - WIDGET_GAP;
     const h = widget.type === 'dialGauge' ? 2 * cardHeight + WIDGET_GAP : cardHeight;
     columnTops[columnIndex] = y + h + WIDGET_GAP;
-    const x = PANEL_MARGIN + columnIndex * columnPitch;
-    return { ...widget, x, y, w: columnPitch - WIDGET_GAP, h };
+    return { ...widget, x: PANEL_MARGIN + columnIndex * columnPitch, y, w, h };
   });
 }
 
-function measureBottom(widgets: readonly Widget[]): number {
-  return Math.max(...widgets.map((widget) => widget.y + widget.h));
+function stackGroups(groups: Widget[][], width: number, top: number, cardHeight: number): Widget[] {
+  let groupTop = top;
+  return groups.flatMap((group) => {
+    const grid = arrangeGrid(group, width, groupTop, cardHeight);
+    groupTop = measureBottom(grid) + GROUP_GAP;
+    return grid;
+  });
 }
 
 function createTitle(panel: Panel, id: string): Widget {
@@ -67,7 +83,7 @@ function createTitle(panel: Panel, id: string): Widget {
 export function addWidgetsFromTags(panel: Panel, tags: readonly Tag[], createId: CreateId): Panel {
   if (tags.length === 0) return panel;
   assertWidgetCapacity(panel, tags.length);
-  const widgets = groupByEquipment(tags).flatMap((group) =>
+  const groups = groupByEquipment(tags).map((group) =>
     group
       .map((tag) => createWidgetFromTag(tag, createId()))
       .sort((a, b) => TYPE_ORDER.indexOf(a.type) - TYPE_ORDER.indexOf(b.type)),
@@ -76,15 +92,19 @@ export function addWidgetsFromTags(panel: Panel, tags: readonly Tag[], createId:
   const titles = hasTitle ? [createTitle(panel, createId())] : [];
   const top = Math.max(measureBottom([...panel.widgets, ...titles]) + WIDGET_GAP, PANEL_MARGIN);
 
-  // A panel that would be too tall gets more columns.
+  // A panel that would be too tall first loses the gaps between groups, then gets more columns.
   for (let width = panel.width; width <= MAX_PANEL_SIZE; width += MIN_COLUMN_WIDTH + WIDGET_GAP) {
-    const grids = CARD_HEIGHTS.map((cardHeight) => arrangeGrid(widgets, width, top, cardHeight));
-    const grid =
-      grids.find((candidate) => measureBottom(candidate) + PANEL_MARGIN <= panel.height) ??
-      arrangeGrid(widgets, width, top, Math.min(...CARD_HEIGHTS));
-    const height = Math.max(panel.height, Math.ceil(measureBottom(grid)) + PANEL_MARGIN);
-    if (height <= MAX_PANEL_SIZE) {
-      return addWidgets({ ...panel, width, height }, [...titles, ...grid]);
+    const candidates = [
+      { grid: stackGroups(groups, width, top, CARD_HEIGHT), maxHeight: panel.height },
+      { grid: stackGroups(groups, width, top, COMPACT_CARD_HEIGHT), maxHeight: MAX_PANEL_SIZE },
+      {
+        grid: arrangeGrid(groups.flat(), width, top, COMPACT_CARD_HEIGHT),
+        maxHeight: MAX_PANEL_SIZE,
+      },
+    ];
+    for (const { grid, maxHeight } of candidates) {
+      const height = Math.max(panel.height, Math.ceil(measureBottom(grid)) + PANEL_MARGIN);
+      if (height <= maxHeight) return addWidgets({ ...panel, width, height }, [...titles, ...grid]);
     }
   }
   throw new ReasonError(`${tags.length} widgets do not fit below y ${top}`, {

@@ -1,7 +1,7 @@
 // Where new widgets go.
 import { intersectRects, type Point, type Rect, type Size } from '../domain/geometry';
 import type { Panel } from '../domain/panel';
-import { containsRect, inflateRect } from './hitTest';
+import { containsRect } from './hitTest';
 import { snapToGrid } from './snapping';
 
 export const PANEL_MARGIN = 16;
@@ -14,7 +14,14 @@ function listCandidates(start: number, ends: number[]): number[] {
 
 /** The first position in reading order at which size fits in area and touches no widget. */
 export function findFreePosition(panel: Panel, size: Size, area: Rect): Point | null {
-  const panelArea = inflateRect({ x: 0, y: 0, w: panel.width, h: panel.height }, -PANEL_MARGIN);
+  // The far margins may shrink to one gap, so that two default cards fit across a phone.
+  const marginSum = PANEL_MARGIN + WIDGET_GAP;
+  const panelArea = {
+    x: PANEL_MARGIN,
+    y: PANEL_MARGIN,
+    w: panel.width - marginSum,
+    h: panel.height - marginSum,
+  };
   const searchArea = intersectRects(area, panelArea);
   if (!searchArea) return null;
   const obstacles = panel.widgets.filter((widget) => intersectRects(widget, searchArea));

@@ -1,13 +1,17 @@
 // The top bar of design mode: the panel's name, its save state, undo, redo and Run.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { TopBar } from '../../../components/TopBar';
 import { useObservable } from '../../../hooks/useObservable';
 import { useSaveState } from '../../../hooks/useProjectDocument';
 import type { DesignerProps } from './designer';
+import { revealPanel } from './useRevealSelection';
+
+/** Below this, the word on the Run button would leave no room for the panel's name. */
+const MIN_LABELLED_RUN_WIDTH = 350;
 
 interface DesignHeaderProps extends DesignerProps {
   onBack(): void;
@@ -18,10 +22,12 @@ export function DesignHeader({ designer, onBack, onRun }: DesignHeaderProps): Re
   const { editor, ui, panel, document } = designer;
   const { t } = useTranslation();
   const { undoSteps, redoSteps } = useObservable(editor.history);
+  const isNarrow = useWindowDimensions().width < MIN_LABELLED_RUN_WIDTH;
   const saveState = useSaveState(document.project.id);
 
   function runPanel(): void {
     Keyboard.dismiss();
+    if (ui.dock.get()) revealPanel(designer);
     ui.dock.set(null);
     onRun();
   }
@@ -47,7 +53,14 @@ export function DesignHeader({ designer, onBack, onRun }: DesignHeaderProps): Re
             isDisabled={redoSteps.length === 0}
             onPress={() => editor.redo()}
           />
-          <Button variant="accent" icon="play-arrow" label={t('actions.run')} onPress={runPanel} />
+          <Button
+            variant="accent"
+            icon="play-arrow"
+            label={isNarrow ? '' : t('actions.run')}
+            accessibilityLabel={t('actions.run')}
+            style={isNarrow && { gap: 0 }}
+            onPress={runPanel}
+          />
         </>
       }
     />

@@ -1,5 +1,5 @@
 // The palette or the properties, where the screen has room for only one of them.
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useObservable } from '../../../hooks/useObservable';
 import type { DesignerProps } from './designer';
@@ -19,6 +19,10 @@ export function Dock({
   const isOpen = content === 'palette' || (content === 'properties' && hasSelection);
   const closeDock = (): void => ui.dock.set(null);
   useBackButton(closeDock, isOpen);
+  // Otherwise the properties would come back by themselves, in the middle of the next drag.
+  useEffect(() => {
+    if (!isOpen) ui.dock.set(null);
+  }, [ui, isOpen]);
   if (!isOpen) return null;
 
   const pane =

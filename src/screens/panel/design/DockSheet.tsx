@@ -12,6 +12,7 @@ import { TOOLBAR_HEIGHT } from './DesignToolbar';
 const MAX_HEIGHT = 372;
 const HEIGHT_FRACTION = 0.48;
 const EXPANDED_HEIGHT_FRACTION = 0.68;
+const TOP_BAR_HEIGHT = 60;
 const SWIPE_DISTANCE = 24;
 
 export function DockSheet({
@@ -19,14 +20,14 @@ export function DockSheet({
   children,
 }: DesignerProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [isExpanded, setIsExpanded] = useState(false);
-  const height =
-    isExpanded && keyboardHeight === 0
-      ? windowHeight * EXPANDED_HEIGHT_FRACTION
-      : Math.min(MAX_HEIGHT + bottom, (windowHeight - keyboardHeight / 2) * HEIGHT_FRACTION);
+  const preferredHeight = isExpanded
+    ? windowHeight * EXPANDED_HEIGHT_FRACTION
+    : Math.min(MAX_HEIGHT + bottom, windowHeight * HEIGHT_FRACTION);
+  const height = Math.min(preferredHeight, windowHeight - keyboardHeight - top - TOP_BAR_HEIGHT);
 
   const coveredHeight = height + keyboardHeight - TOOLBAR_HEIGHT - bottom;
   useEffect(() => {

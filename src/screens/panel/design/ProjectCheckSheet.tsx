@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { CardSection } from '../../../components/CardSection';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
@@ -14,6 +15,9 @@ import { getWidgetDefinition } from '../../../widgets/definitions';
 import { getWidgetCaption } from '../../../widgets/widgetOperations';
 import type { DesignerProps } from './designer';
 
+/** More rows than this make the sheet a tall, virtualized list. */
+const MAX_SHORT_LIST_LENGTH = 8;
+
 export function ProjectCheckSheet({
   designer,
   onClose,
@@ -23,15 +27,16 @@ export function ProjectCheckSheet({
   const formatMessage = useFormatMessage();
   const problems = checkProject(document);
   const tags = indexTags(document.connections);
+  const isList = problems.length > MAX_SHORT_LIST_LENGTH;
 
   function renderProblem({ kind, panel, widget }: Problem): ReactElement {
     const { icon, nameKey } = getWidgetDefinition(widget.type);
-    const typeName = formatMessage({ key: nameKey });
     const caption = getWidgetCaption(widget, tags.get(widget.bindings.value ?? '')?.tag.name);
     return (
       <ListRow
+        key={isList ? undefined : widget.id}
         icon={icon as IconName}
-        title={caption || typeName}
+        title={caption || formatMessage({ key: nameKey })}
         subtitle={`${t(`designer.check.problems.${kind}`)} · ${panel.name}`}
         hasChevron
         onPress={() => {
@@ -59,18 +64,22 @@ export function ProjectCheckSheet({
   }
   return (
     <Sheet
-      isList
+      isList={isList}
       title={t('designer.check.title')}
       subtitle={t('designer.check.count', { count: problems.length })}
       icon="fact-check"
       iconTone="warning"
       onClose={onClose}
     >
-      <FlashList
-        data={problems}
-        keyExtractor={({ widget }) => widget.id}
-        renderItem={({ item }) => renderProblem(item)}
-      />
+      {isList ? (
+        <FlashList
+          data={problems}
+          keyExtractor={({ widget }) => widget.id}
+          renderItem={({ item }) => renderProblem(item)}
+        />
+      ) : (
+        <CardSection>{problems.map(renderProblem)}</CardSection>
+      )}
     </Sheet>
   );
 }

@@ -19,7 +19,7 @@ const GUIDE_COLOR = '#ec4899';
 const READOUT_OFFSET = 36;
 
 export function SelectionOverlay({ designer }: DesignerProps): ReactElement {
-  const { ui, panel, viewportController } = designer;
+  const { ui, viewportController } = designer;
   const styles = useStyles();
   const viewport = useObservable(viewportController.viewport);
   const canvasSize = useObservable(viewportController.canvasSize);

@@ -1,7 +1,7 @@
 // What every part of the Designer receives. It is a prop, because sheets render outside this tree.
-import { PanelEditor } from '../../../designer/PanelEditor';
+import type { PanelEditor } from '../../../designer/PanelEditor';
 import type { PanelModeContext } from '../panelMode';
-import { DesignerUi } from './DesignerUi';
+import type { DesignerUi } from './DesignerUi';
 
 export interface Designer extends Pick<
   PanelModeContext,

@@ -15,7 +15,6 @@ import { SelectionOverlay } from './SelectionOverlay';
 import { SidePane } from './SidePane';
 import { startDesignTouch } from './touch/startDesignTouch';
 
-const MIN_SIDE_PANE_WINDOW_WIDTH = 640;
 const MIN_TABLET_WINDOW = { width: 1000, height: 600 };
 
 export function useDesignMode(context: PanelModeContext): PanelModeSlots {
@@ -55,7 +54,7 @@ export function useDesignMode(context: PanelModeContext): PanelModeSlots {
       footer: <DesignToolbar designer={designer} hasFixedPanes />,
     };
   }
-  if (width >= MIN_SIDE_PANE_WINDOW_WIDTH) {
+  if (width > height) {
     return {
       ...slots,
       leftPane: <DesignToolbar designer={designer} isVertical />,

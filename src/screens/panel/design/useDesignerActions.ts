@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { readClipboard } from '../../../designer/clipboard';
 import { addWidgetsFromTags } from '../../../designer/layoutFromTags';
-import { PanelEditor, type EditOptions } from '../../../designer/PanelEditor';
+import type { PanelEditor, type EditOptions } from '../../../designer/PanelEditor';
 import { copyWidgets, deleteWidgets, placeWidgets } from '../../../designer/widgetEdits';
 import { listBindings } from '../../../domain/references';
 import type { Tag } from '../../../domain/tag';
@@ -11,6 +11,7 @@ import { useFormatMessage } from '../../../hooks/useFormatMessage';
 import { getWidgetDefinition, type Widget, type WidgetType } from '../../../widgets/definitions';
 import { createWidget } from '../../../widgets/widgetOperations';
 import type { Designer } from './designer';
+import { revealSelection } from './useRevealSelection';
 
 export interface DesignerActions {
   /** Returns whether the edit was accepted. */
@@ -23,7 +24,8 @@ export interface DesignerActions {
   deleteSelection(): void;
 }
 
-export function useDesignerActions({ editor, ui, viewportController }: Designer): DesignerActions {
+export function useDesignerActions(designer: Designer): DesignerActions {
+  const { editor, ui, viewportController } = designer;
   const { t } = useTranslation();
   const formatMessage = useFormatMessage();
   const { feedback, createId, widgetClipboard } = useAppServices();
@@ -38,12 +40,13 @@ export function useDesignerActions({ editor, ui, viewportController }: Designer)
     }
   };
 
-  const addCopies: DesignerActions['addCopies'] = (widgets, options) =>
-    applyEdit(
-      (panel) =>
-        placeWidgets(panel, copyWidgets(widgets, createId), viewportController.getVisibleRect()),
-      options,
-    );
+  const addCopies: DesignerActions['addCopies'] = (widgets, options) => {
+    const copies = copyWidgets(widgets, createId);
+    const visibleArea = viewportController.getVisibleRect();
+    const isAdded = applyEdit((panel) => placeWidgets(panel, copies, visibleArea), options);
+    if (isAdded) revealSelection(designer);
+    return isAdded;
+  };
 
   return {
     applyEdit,

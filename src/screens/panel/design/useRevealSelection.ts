@@ -1,6 +1,5 @@
-// Keeps the selection in the part of the canvas that the dock leaves free.
+// While the dock is open, keeps the selection in the part of the canvas that it leaves free.
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { listWidgets } from '../../../designer/frames';
 import { inflateRect } from '../../../designer/hitTest';
 import { calculateBounds, intersectRects } from '../../../domain/geometry';
 import { useObservable } from '../../../hooks/useObservable';
@@ -8,30 +7,42 @@ import type { Designer } from './designer';
 
 const HANDLE_CLEARANCE_PT = 16;
 
-export function useRevealSelection({ editor, ui, panel, viewportController }: Designer): void {
+/** Pans as little as possible to leave no gap beside the panel, such as one that the dock made. */
+export function revealPanel({ editor, viewportController }: Designer): void {
+  const { width, height } = editor.getPanel();
+  viewportController.revealRect({ x: 0, y: 0, w: width, h: height });
+}
+
+export function revealSelection({ editor, ui, viewportController }: Designer): void {
+  const widgets = editor.getSelectedWidgets();
+  if (widgets.length === 0) return;
+  const { width, height } = editor.getPanel();
+  const clearance = HANDLE_CLEARANCE_PT / viewportController.viewport.get().zoom;
+  const rect = intersectRects(inflateRect(calculateBounds(widgets), clearance), {
+    x: 0,
+    y: 0,
+    w: width,
+    h: height,
+  });
+  if (rect) viewportController.revealRect(rect, ui.coveredInsets.get());
+}
+
+export function useRevealSelection(designer: Designer): void {
+  const { editor, ui, panel, viewportController } = designer;
   const selection = useObservable(editor.selection);
   const insets = useObservable(ui.coveredInsets);
   const canvasSize = useObservable(viewportController.canvasSize);
-  const panelRect = { x: 0, y: 0, w: panel.width, h: panel.height };
-
-  const revealSelection = useEffectEvent(() => {
-    const widgets = listWidgets(panel, selection);
-    // The panel must not move under a finger, or between the taps that build a selection.
-    const isSelecting = ui.isMultiSelecting.get() && !ui.dock.get();
-    if (widgets.length === 0 || ui.drag.get() || isSelecting) return;
-    const clearance = HANDLE_CLEARANCE_PT / viewportController.viewport.get().zoom;
-    const rect = intersectRects(inflateRect(calculateBounds(widgets), clearance), panelRect);
-    if (rect) viewportController.revealRect(rect, insets);
-  });
-
-  // A closed dock would leave a gap where it pushed the panel aside.
   const isDockOpen = useObservable(ui.dock) !== null;
+  // Until then the viewport stays exactly as Runtime left it.
   const wasDockOpened = useRef(false);
-  const revealPanel = useEffectEvent(() => viewportController.revealRect(panelRect));
-  useEffect(() => {
-    if (wasDockOpened.current && !isDockOpen) revealPanel();
-    wasDockOpened.current ||= isDockOpen;
-  }, [isDockOpen, canvasSize]);
 
-  useEffect(() => revealSelection(), [selection, insets, canvasSize, panel]);
+  const handleDockChange = useEffectEvent(() => {
+    wasDockOpened.current ||= isDockOpen;
+    if (wasDockOpened.current) revealPanel(designer);
+  });
+  const handleSelectionChange = useEffectEvent(() => {
+    if (isDockOpen && !ui.drag.get()) revealSelection(designer);
+  });
+  useEffect(() => handleDockChange(), [isDockOpen, canvasSize]);
+  useEffect(() => handleSelectionChange(), [isDockOpen, canvasSize, insets, selection, panel]);
 }

@@ -36,7 +36,7 @@ export function Palette({ designer, columnCount, onClose }: PaletteProps): React
         onChangeTab={(nextTab) => setTab(nextTab)}
         onClose={onClose}
       />
-      <PaneBody key={tab}>
+      <PaneBody key={tab} designer={designer}>
         {tab === 'fromTags' ? (
           <FromTagsTab designer={designer} />
         ) : (

@@ -72,6 +72,7 @@ export function FieldsTab({ designer, widgets, group }: FieldsTabProps): ReactEl
               widgets={widgets}
               field={field}
               edits={edits}
+              valueTag={valueEntry?.tag}
             />
           ))}
         </FieldRow>

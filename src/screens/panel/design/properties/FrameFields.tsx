@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NumberField } from '../../../../components/fields/NumberField';
-import { PanelEditor } from '../../../../designer/PanelEditor';
+import type { PanelEditor } from '../../../../designer/PanelEditor';
 import { getSharedValue, setFrameFields } from '../../../../designer/propertyEdits';
 import type { Widget } from '../../../../widgets/definitions';
 import { FieldRow, hideErrorText } from './FieldRow';

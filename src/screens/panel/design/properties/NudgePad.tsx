@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../../../components/fields/FieldFrame';
 import { Row } from '../../../../components/Row';
 import { moveWidgets } from '../../../../designer/frames';
-import { PanelEditor } from '../../../../designer/PanelEditor';
+import type { PanelEditor } from '../../../../designer/PanelEditor';
 import { GRID_SIZE } from '../../../../designer/snapping';
 import { ToolButton } from '../ToolButton';
 

@@ -70,7 +70,7 @@ export function PropertiesPanel({
         }
       />
       {/* The key drops the scroll position and refused input of the previous selection. */}
-      <PaneBody key={[tab, ...widgets.map(({ id }) => id)].join()}>
+      <PaneBody key={[tab, ...widgets.map(({ id }) => id)].join()} designer={designer}>
         {tab === 'layout' ? (
           <LayoutTab designer={designer} widgets={widgets} />
         ) : (

@@ -11,6 +11,7 @@ import { TextField } from '../../../../components/fields/TextField';
 import { Notice } from '../../../../components/Notice';
 import { getProp, getSharedValue } from '../../../../designer/propertyEdits';
 import type { MessageKey } from '../../../../domain/message';
+import type { Tag } from '../../../../domain/tag';
 import { useAppServices } from '../../../../hooks/useAppServices';
 import { useFormatMessage } from '../../../../hooks/useFormatMessage';
 import { spacing } from '../../../../theme/tokens';
@@ -30,6 +31,8 @@ interface PropertyEditorProps extends DesignerProps {
   widgets: readonly Widget[];
   field: PropertyField;
   edits: FieldEdits;
+  /** The `value` tag of a single selected widget. */
+  valueTag: Tag | undefined;
 }
 
 export function PropertyEditor({
@@ -37,6 +40,7 @@ export function PropertyEditor({
   widgets,
   field,
   edits,
+  valueTag,
 }: PropertyEditorProps): ReactElement {
   const { t } = useTranslation();
   const formatMessage = useFormatMessage();
@@ -52,12 +56,19 @@ export function PropertyEditor({
   const label = formatMessage({ key: field.labelKey });
   const help = translate(field.helpKey);
 
+  /** Where an empty field stands for the tag's own name or unit, it shows that. */
+  function getPlaceholder(key: MessageKey | undefined): string | undefined {
+    if (valueTag && key === 'widgets.placeholders.tagName') return valueTag.name;
+    if (valueTag && key === 'widgets.placeholders.tagUnit') return valueTag.unit;
+    return translate(key);
+  }
+
   const typedProps = {
     label,
     help,
     error: hideErrorText(edits.getError(field.prop)),
     placeholder:
-      mixedText ?? translate('placeholderKey' in field ? field.placeholderKey : undefined),
+      mixedText ?? getPlaceholder('placeholderKey' in field ? field.placeholderKey : undefined),
     onFocus: edits.startTyping,
     onChange: (nextValue: unknown) => edits.typeValue(field.prop, nextValue),
   };
@@ -132,7 +143,8 @@ export function PropertyEditor({
         <ThresholdsField
           {...listProps}
           designer={designer}
-          widget={widgets.length === 1 ? widgets[0] : undefined}
+          widget={widgets[0]}
+          tag={valueTag}
           thresholds={(value as Threshold[] | undefined) ?? []}
           maxCount={field.maxCount}
         />

@@ -12,8 +12,9 @@ import {
   hasAlarm,
 } from '../../../../designer/derivedAlarms';
 import { createCaption } from '../../../../designer/widgetFromTag';
-import { indexTags } from '../../../../domain/documentQueries';
+
 import { formatNumber } from '../../../../domain/formatNumber';
+import type { Tag } from '../../../../domain/tag';
 import { useAppServices } from '../../../../hooks/useAppServices';
 import { useLocale } from '../../../../hooks/useLocale';
 import { lightColors } from '../../../../theme/tokens';
@@ -27,14 +28,16 @@ import { ItemListField, type ItemListProps } from './ItemListField';
 const DIRECTIONS = ['above', 'below'] as const;
 
 interface ThresholdsFieldProps extends DesignerProps, ItemListProps<Threshold> {
-  /** Absent for a selection of several, which has no single tag for an alarm. */
   widget: Widget | undefined;
+  /** Absent for a selection of several, which has no single tag for an alarm. */
+  tag: Tag | undefined;
   thresholds: readonly Threshold[];
 }
 
 export function ThresholdsField({
   designer,
   widget,
+  tag,
   thresholds,
   ...listProps
 }: ThresholdsFieldProps): ReactElement {
@@ -43,7 +46,7 @@ export function ThresholdsField({
   const { decimalSeparator } = useLocale();
   const { feedback, createId } = useAppServices();
   const { applyEdit } = useDesignerActions(designer);
-  const tag = indexTags(document.connections).get(widget?.bindings.value ?? '')?.tag;
+
   const formatLimit = ({ value }: Threshold): string =>
     formatNumber(value, undefined, decimalSeparator);
 

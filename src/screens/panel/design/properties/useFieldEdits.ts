@@ -1,7 +1,7 @@
 // Applies a field on every keystroke, and keeps refused input on screen beside its rule.
 import { useState } from 'react';
 import type { WidgetIds } from '../../../../designer/frames';
-import { PanelEditor } from '../../../../designer/PanelEditor';
+import type { PanelEditor } from '../../../../designer/PanelEditor';
 import type { Panel } from '../../../../domain/panel';
 import { useAppServices } from '../../../../hooks/useAppServices';
 import type { AnyProps } from '../../../../widgets/widgetDefinition';

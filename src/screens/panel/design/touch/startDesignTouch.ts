@@ -17,12 +17,17 @@ export function startDesignTouch(context: DragContext, start: CanvasTouch): Touc
   const widget = findWidgetAt(editor.getPanel().widgets, start.panelPoint, zoom);
   // The selection can be dragged from behind another widget, or by its margin if it is thin.
   const isOnSelection = findWidgetAt(movableWidgets, start.panelPoint, zoom) !== undefined;
+  const wasMultiSelecting = ui.isMultiSelecting.get();
   let isLongPress = false;
   let drag: Drag | null = null;
 
   function startDrag(): Drag | null {
-    if (isLongPress) return startMarqueeDrag(context, start.panelPoint, startSelection);
-    if (handle || isOnSelection) return startTransformDrag(context, start.panelPoint, handle);
+    if (handle || isOnSelection) {
+      // A finger that hesitated on the selection meant to move it.
+      ui.isMultiSelecting.set(wasMultiSelecting);
+      editor.select(startSelection);
+      return startTransformDrag(context, start.panelPoint, handle);
+    }
     if (ui.isMultiSelecting.get()) {
       return startMarqueeDrag(context, start.panelPoint, startSelection);
     }
@@ -62,7 +67,7 @@ export function startDesignTouch(context: DragContext, start: CanvasTouch): Touc
       if (drag) drag.finish();
       else if (!isLongPress) handleTap();
       // Not earlier: closing the dock moves the panel under the finger.
-      if (isLongPress) ui.dock.set(null);
+      if (isLongPress && ui.isMultiSelecting.get()) ui.dock.set(null);
     },
     onCancel: () => drag?.cancel(),
   };
