@@ -48,7 +48,7 @@ test('an input refuses 150 and writes 50 as the raw value 500', async ({ app, ca
   await expect(app.find('button', 'Write')).toBeDisabled();
   expect(server.holdingRegisters[SETPOINT_REGISTER]).toBe(0);
 
-  for (const _key of '150') await app.tap('Delete last digit');
+  for (let index = 0; index < 3; index += 1) await app.tap('Delete last digit');
   for (const key of '50') await app.tap(key);
   await app.tap('Write');
   await expect.poll(() => server.holdingRegisters[SETPOINT_REGISTER]).toBe(500);

@@ -1,10 +1,11 @@
-import { buildWidget } from '../documentBuilders';
+import { buildPanel, buildTag, buildWidget } from '../documentBuilders';
 import {
   buildModbusProject,
   expect,
   FAN_COIL,
   MOTOR_COIL,
   runProject,
+  SETPOINT_REGISTER,
   test,
 } from '../preview/modbusPanel';
 
@@ -84,4 +85,55 @@ test('an interlocked button names its enable tag', async ({ app, canvas, server 
   await canvas.tap(button);
   await expect(app.findText('Disabled while Fan is off.')).toBeVisible();
   expect(server.coils[MOTOR_COIL]).toBe(false);
+});
+
+test('the Design toggle releases a held button', async ({ app, canvas, server }) => {
+  const button = buildButton('momentary');
+  await runProject(app, buildModbusProject(server.port, [button]));
+  await canvas.press(await canvas.locate(button));
+  await expect.poll(() => server.coils[MOTOR_COIL]).toBe(true);
+  await app.find('button', 'Design').dispatchEvent('click');
+  await expect.poll(() => server.coils[MOTOR_COIL]).toBe(false);
+});
+
+test('a slider writes when the drag of its thumb ends', async ({ app, canvas, server }) => {
+  const slider = buildWidget({ type: 'slider', x: 0, w: 248, bindings: { value: 'setpoint' } });
+  await runProject(app, buildModbusProject(server.port, [slider]));
+  await canvas.press(await canvas.locate({ x: 24, y: 70 }));
+  await canvas.move(await canvas.locate({ x: 124, y: 70 }));
+  expect(server.holdingRegisters[SETPOINT_REGISTER]).toBe(0);
+  await canvas.lift();
+  await expect.poll(() => server.holdingRegisters[SETPOINT_REGISTER]).toBe(500);
+});
+
+test('a text input writes its text', async ({ app, canvas, server }) => {
+  const input = buildWidget({ type: 'textInput', bindings: { value: 'batch' } });
+  const project = buildModbusProject(server.port, [input]);
+  const fields = { address: 'hr:200', dataType: 'String', stringLength: 4 } as const;
+  project.connections[0]!.tags.push(
+    buildTag({ id: 'batch', name: 'Batch', access: 'ReadWrite', ...fields }),
+  );
+  await runProject(app, project);
+  await canvas.tap(input);
+  await app.fill('New text', 'AB');
+  await app.tap('Write');
+  await expect.poll(() => server.holdingRegisters[200]).toBe(0x4142);
+});
+
+test('a navigation button opens its panel, and the panel menu leads back', async ({
+  app,
+  canvas,
+  server,
+}) => {
+  const display = buildWidget({ type: 'numericDisplay', bindings: { value: 'setpoint' } });
+  const secondPanel = buildPanel({ name: 'Details', widgets: [display] });
+  const link = buildWidget({ type: 'navigationButton', props: { targetPanelId: secondPanel.id } });
+  const project = buildModbusProject(server.port, [link]);
+  project.panels.push(secondPanel);
+  await runProject(app, project);
+  await canvas.tap(link);
+  await expect(app.find('img', 'Setpoint: 0.0')).toBeVisible();
+  await app.tap('Panels');
+  await app.tap('Overview', 'radio');
+  await expect(app.find('button', 'Details')).toBeVisible();
 });
