@@ -8,6 +8,8 @@ import { LANGUAGE_CODES } from '../locales/languages';
 import type { SettingsStorage } from '../services/devicePorts';
 
 export const SETTINGS_KEY = 'tagdeck.settings';
+export const TREND_RETENTION_DAYS = [1, 7, 30, 90, 365] as const;
+export const TREND_STORAGE_MEGABYTES = [50, 200, 500, 1000, 2000] as const;
 
 const settingsSchema = z.object({
   language: z.enum(['system', ...LANGUAGE_CODES]).catch('system'),
@@ -16,6 +18,8 @@ const settingsSchema = z.object({
   defaultPollMs: pollIntervalSchema.catch(DEFAULT_POLL_MS),
   /** Android only: reach devices over Wi-Fi even if it has no internet. */
   isWifiOnly: z.boolean().catch(false),
+  trendRetentionDays: z.literal(TREND_RETENTION_DAYS).catch(30),
+  trendStorageMegabytes: z.literal(TREND_STORAGE_MEGABYTES).catch(500),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -3,13 +3,12 @@ import { parseJson } from '../../domain/parseJson';
 import { createEmitter } from '../../runtime/createEmitter';
 import type { EventLog, LogEvent, LogQuery } from '../../runtime/eventLog';
 import type { Database, SqlConnection, SqlValue } from '../Database';
+import { insertRows } from './insertRows';
 import { logEventSchema } from './logEventSchema';
 
 export const MAX_EVENTS_PER_PROJECT = 50_000;
 const DEFAULT_PAGE_SIZE = 100;
 const MAX_PAGE_SIZE = 1000;
-/** Each statement is a call to native code, so rows are inserted many at a time. */
-const ROWS_PER_INSERT = 150;
 
 /** Lower-cased here, because SQLite folds only ASCII letters. */
 function createSearchText(event: LogEvent): string {
@@ -37,11 +36,7 @@ async function insertEvents(
     createSearchText(event),
     JSON.stringify(event),
   ]);
-  for (let index = 0; index < rows.length; index += ROWS_PER_INSERT) {
-    const chunk = rows.slice(index, index + ROWS_PER_INSERT);
-    const placeholders = chunk.map(() => '(?, ?, ?, ?, ?, ?)').join(', ');
-    await connection.run(`INSERT INTO events VALUES ${placeholders}`, chunk.flat());
-  }
+  await insertRows(connection, 'INSERT INTO events', rows);
   await connection.run('DELETE FROM events WHERE project_id = ? AND sequence <= ?', [
     projectId,
     lastSequence + events.length - maxEventCount,
