@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { readClipboard } from '../../../designer/clipboard';
 import { addWidgetsFromTags } from '../../../designer/layoutFromTags';
-import type { PanelEditor, type EditOptions } from '../../../designer/PanelEditor';
+import type { EditOptions, PanelEditor } from '../../../designer/PanelEditor';
 import { copyWidgets, deleteWidgets, placeWidgets } from '../../../designer/widgetEdits';
 import { listBindings } from '../../../domain/references';
 import type { Tag } from '../../../domain/tag';
