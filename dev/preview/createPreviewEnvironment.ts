@@ -1,8 +1,10 @@
 // The browser preview: the real drivers and database, with stand-ins for what a browser lacks.
 import { createObservable } from '../../src/domain/observable';
 import { portableDependencies } from '../../src/platform/portableDependencies';
-import { PROJECT_DATABASE_NAME } from '../../src/services/createAppServices';
+import { HISTORY_DATABASE_NAME, PROJECT_DATABASE_NAME } from '../../src/services/createAppServices';
 import { Database } from '../../src/storage/Database';
+import { createEventLog } from '../../src/storage/history/createEventLog';
+import { HISTORY_MIGRATIONS } from '../../src/storage/history/historyMigrations';
 import { PROJECT_MIGRATIONS } from '../../src/storage/projectMigrations';
 import { ProjectRepository } from '../../src/storage/ProjectRepository';
 import { SETTINGS_KEY } from '../../src/stores/createSettingsStore';
@@ -20,6 +22,11 @@ async function applySeed(seed: PreviewSeed, billing: FakeBilling): Promise<void>
   const database = new Database(await portableDependencies.openDatabase(PROJECT_DATABASE_NAME));
   await database.migrate(PROJECT_MIGRATIONS);
   for (const project of seed.projects ?? []) await new ProjectRepository(database).save(project);
+  for (const [projectId, events] of Object.entries(seed.events ?? {})) {
+    const history = new Database(await portableDependencies.openDatabase(HISTORY_DATABASE_NAME));
+    await history.migrate(HISTORY_MIGRATIONS);
+    await createEventLog(history).appendEvents(projectId, events);
+  }
   localStorage.setItem(SETTINGS_KEY, JSON.stringify(seed.settings ?? {}));
   await billing.update(seed.store ?? {});
   localStorage.setItem(SEEDED_KEY, 'true');

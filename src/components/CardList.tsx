@@ -6,7 +6,10 @@ import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens';
 import { CardListItem } from './CardListItem';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 
-interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached'> {
+interface CardListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'onEndReached' | 'onEndReachedThreshold' | 'onScroll'
+> {
   items: readonly Item[];
   getKey(item: Item): string;
   renderRow(item: Item): ReactElement;
@@ -19,7 +22,7 @@ interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached'>
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 export function CardList<Item>(props: CardListProps<Item>): ReactElement {
-  const { items, getKey, renderRow, header, empty, onEndReached } = props;
+  const { items, getKey, renderRow, header, empty, ...scrollProps } = props;
   return (
     <View style={styles.container}>
       <View style={header ? styles.header : styles.spacer}>{header}</View>
@@ -32,7 +35,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-          onEndReached={onEndReached}
+          {...scrollProps}
           renderItem={({ item, index }) => (
             <CardListItem index={index} itemCount={items.length}>
               {renderRow(item)}

@@ -18,6 +18,7 @@ import type { Tone } from './tone';
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 900;
 const ENTER_DISTANCE = 160;
+const LIST_HEIGHT = 720;
 
 export interface SheetProps {
   title: string;
@@ -30,6 +31,8 @@ export interface SheetProps {
   footer?: ReactNode;
   /** For content that scrolls by itself, such as a list: the sheet is tall and adds no padding. */
   isList?: boolean;
+  /** For a list that should leave some of the screen in view. */
+  listHeight?: number;
   children?: ReactNode;
 }
 
@@ -74,7 +77,7 @@ export function SheetFrame(props: SheetProps): ReactElement {
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.sheet, isList && styles.tall, sheetStyle]}
+        style={[styles.sheet, isList && { height: props.listHeight ?? LIST_HEIGHT }, sheetStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
@@ -118,7 +121,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  tall: { height: 720 },
   fill: { flex: 1 },
   header: {
     padding: spacing.lg,

@@ -22,9 +22,15 @@ export type RootRoutes = {
   ConnectionForm: { projectId: string; connectionId?: string; isCopy?: boolean };
   /** Without tagId, a new tag. */
   TagForm: { projectId: string; connectionId: string; tagId?: string };
+  /** Without alarmId, a new alarm. */
+  AlarmForm: { projectId: string; alarmId?: string };
+  EventLog: { projectId: string };
   Certificates: undefined;
   BrowseTags: { projectId: string; connectionId: string };
 };
+
+/** The screens of its own project that a locked Runtime may show. Any other asks for the PIN. */
+export const OPERATOR_ROUTES: readonly (keyof RootRoutes)[] = ['Panel', 'EventLog'];
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

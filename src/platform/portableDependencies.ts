@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import type { AppDependencies } from '../services/appDependencies';
+import { createSystemAlarmSound } from './createSystemAlarmSound';
 import { openSqliteConnection } from './openSqliteConnection';
 import { systemClock } from './systemClock';
 import { systemHaptics } from './systemHaptics';
@@ -24,4 +25,5 @@ export const portableDependencies = {
   settingsStorage: AsyncStorage,
   imagePicker: systemImagePicker,
   haptics: systemHaptics,
+  alarmSound: createSystemAlarmSound(),
 } satisfies Partial<AppDependencies>;

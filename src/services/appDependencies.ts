@@ -5,6 +5,7 @@ import type { Observable } from '../domain/observable';
 import type { CryptoProvider } from '../drivers/opcua/security/cryptoProvider';
 import type { TcpTransport } from '../drivers/transport';
 import type { SqlConnection } from '../storage/Database';
+import type { AlarmSound } from './alarms/alarmSound';
 import type { Billing } from './billing/billing';
 import type {
   FileExchange,
@@ -31,6 +32,7 @@ export interface AppDependencies {
   imagePicker: ImagePicker;
   fileExchange: FileExchange;
   haptics: Haptics;
+  alarmSound: AlarmSound;
   billing: Billing;
   isOnline: Observable<boolean>;
   /** Whether the app is in the foreground. */

@@ -21,29 +21,36 @@ import { ProjectRepository } from '../storage/ProjectRepository';
 import { createFeedbackStore, type FeedbackStore } from '../stores/createFeedbackStore';
 import { createSettingsStore, type SettingsStore } from '../stores/createSettingsStore';
 import { ProjectsStore } from '../stores/ProjectsStore';
+import type { AlarmSound } from './alarms/alarmSound';
 import type { AppDependencies } from './appDependencies';
 import { EntitlementService } from './billing/EntitlementService';
 import { ImageLibrary } from './ImageLibrary';
+import { loadOperatorServices } from './lock/loadOperatorServices';
+import type { OperatorLock } from './lock/OperatorLock';
+import type { ViewOnlyProjects } from './lock/ViewOnlyProjects';
 import { SecurityService } from './security/SecurityService';
 import { watchDeletedConnections } from './security/watchDeletedConnections';
 
 export const PROJECT_DATABASE_NAME = 'projects.db';
-const HISTORY_DATABASE_NAME = 'history.db';
+export const HISTORY_DATABASE_NAME = 'history.db';
 
 export interface AppServices extends Pick<
   AppDependencies,
   'appVersion' | 'clock' | 'createId' | 'fileExchange' | 'haptics' | 'isActive' | 'isOnline'
 > {
+  alarmSound: AlarmSound;
   deviceState: DeviceState;
   entitlements: EntitlementService;
   eventLog: EventLog;
   examples: Observable<readonly Example[]>;
   feedback: FeedbackStore;
   images: ImageLibrary;
+  operatorLock: OperatorLock;
   projects: ProjectsStore;
   runtime: Runtime;
   security: SecurityService;
   settings: SettingsStore;
+  viewOnly: ViewOnlyProjects;
   widgetClipboard: MutableObservable<WidgetClipboard | null>;
 }
 
@@ -105,8 +112,16 @@ export async function createAppServices(
   });
 
   const { crypto, secrets } = dependencies;
+  const { operatorLock, viewOnly } = await loadOperatorServices({
+    clock,
+    deviceState,
+    projects,
+    secrets,
+    onStorageError: feedback.showError,
+  });
   const transport = dependencies.createTransport(() => settings.store.getState().isWifiOnly);
   const security = new SecurityService({
+    authorizeTrust: () => operatorLock.authorize('trustCertificate'),
     clock,
     createId,
     crypto,
@@ -132,6 +147,7 @@ export async function createAppServices(
   isActive.subscribe(() => void (isActive.get() ? entitlements.refresh() : projects.flush()));
 
   return {
+    alarmSound: dependencies.alarmSound,
     appVersion,
     clock,
     createId,
@@ -145,10 +161,12 @@ export async function createAppServices(
     images,
     isActive,
     isOnline,
+    operatorLock,
     projects,
     runtime,
     security,
     settings,
+    viewOnly,
     widgetClipboard: createObservable<WidgetClipboard | null>(null),
   };
 }

@@ -15,6 +15,8 @@ const settingsSchema = z.object({
   language: z.enum(['system', ...LANGUAGE_CODES]).catch('system'),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   isKeepAwakeEnabled: z.boolean().catch(true),
+  isAlarmSoundEnabled: z.boolean().catch(true),
+  isAlarmVibrationEnabled: z.boolean().catch(true),
   defaultPollMs: pollIntervalSchema.catch(DEFAULT_POLL_MS),
   /** Android only: reach devices over Wi-Fi even if it has no internet. */
   isWifiOnly: z.boolean().catch(false),

@@ -11,6 +11,7 @@ import { designer } from './designer';
 import { ethernetIp } from './ethernetIp';
 import { examples } from './examples';
 import { faults } from './faults';
+import { lock } from './lock';
 import { logix } from './logix';
 import { modbus } from './modbus';
 import { opcUa } from './opcUa';
@@ -44,6 +45,7 @@ export const en = {
   ethernetIp,
   examples,
   faults,
+  lock,
   logix,
   modbus,
   opcUa,

@@ -22,7 +22,7 @@ export const projects = {
   rename: 'Rename project',
   runNamed: 'Run {{name}}',
   search: 'Search projects',
-  sections: { panels: 'Panels', connections: 'Connections', tags: 'Tags' },
+  sections: { panels: 'Panels', connections: 'Connections', tags: 'Tags', alarms: 'Alarms' },
   unnamed: 'Unnamed project',
   unreadable: 'This project is damaged and cannot be opened.',
   unsavedEdits: 'This project has changes that are not saved yet. Try again in a moment.',

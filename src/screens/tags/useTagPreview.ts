@@ -6,13 +6,14 @@ import type { TagPreview } from '../../runtime/runtime';
 import type { TagValue } from '../../runtime/tagValue';
 
 export interface SharedTagPreview {
+  projectId: string;
   source: TagPreview;
   /** Polls entry until the returned function is called. */
   watch(entry: TagEntry): () => void;
   close(): void;
 }
 
-function sharePreview(source: TagPreview): SharedTagPreview {
+function sharePreview(projectId: string, source: TagPreview): SharedTagPreview {
   const watches = new Set<{ entry: TagEntry }>();
   let isUpdateQueued = false;
   let isClosed = false;
@@ -29,6 +30,7 @@ function sharePreview(source: TagPreview): SharedTagPreview {
   }
 
   return {
+    projectId,
     source,
     watch(entry) {
       const watch = { entry };
@@ -50,7 +52,7 @@ function sharePreview(source: TagPreview): SharedTagPreview {
 export function useTagPreview(projectId: string, isEnabled = true): SharedTagPreview | null {
   const { runtime } = useAppServices();
   const preview = useMemo(
-    () => (isEnabled ? sharePreview(runtime.openPreview(projectId)) : null),
+    () => (isEnabled ? sharePreview(projectId, runtime.openPreview(projectId)) : null),
     [isEnabled, projectId, runtime],
   );
   useEffect(() => () => preview?.close(), [preview]);
