@@ -67,6 +67,7 @@ test('a password login is tested, saved, and then browses live nodes', async ({
   await app.tap('Trust');
   await expect(app.findText(/^Login.* refused/)).toBeVisible();
   await app.fill('Password', DEMO_OPC_UA_LOGIN.password);
+  await expect(app.findText(/^Login.* refused/)).toBeHidden();
   await app.tap('Test');
   await expect(app.findText(/^Connected$/)).toBeVisible();
   await app.tap('Save');
@@ -143,4 +144,25 @@ test('the shared file is the app’s certificate whose thumbprint is shown', asy
   await app.tap('Share certificate');
   const { fingerprint } = new X509Certificate(await readFile(await (await download).path()));
   await expect(app.findText(matchThumbprint(fingerprint.replaceAll(':', '')))).toBeVisible();
+});
+
+test('a saved password is kept for its server, and asked again for another', async ({
+  app,
+  opcUaServer,
+}) => {
+  await startOpcUaConnection(app, opcUaServer.port);
+  await app.tap('Sign', 'radio');
+  await app.tap('Password', 'radio');
+  await app.fill('User name', DEMO_OPC_UA_LOGIN.username);
+  await app.fill('Password', DEMO_OPC_UA_LOGIN.password);
+  await app.tap('Save');
+  await app.tap('Edit Main PLC');
+  await app.tap('Test');
+  await app.tap('Trust');
+  await expect(app.findText('The device answered.')).toBeVisible();
+
+  await app.fill('Endpoint URL', `opc.tcp://localhost:${opcUaServer.port}`);
+  await expect(app.findText('The device answered.')).toBeHidden();
+  await app.tap('Test');
+  await expect(app.findText(/^Enter the password for this server/)).toBeVisible();
 });

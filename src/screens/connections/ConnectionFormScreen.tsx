@@ -88,10 +88,10 @@ export function ConnectionFormScreen({
   const ProtocolFields = PROTOCOL_FIELDS[protocol];
 
   // A result would be about settings that are no longer on the screen.
-  useEffect(() => {
-    const subscription = form.watch(resetTest);
-    return () => subscription.unsubscribe();
-  }, [form, resetTest]);
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: resetTest }),
+    [form, resetTest],
+  );
   useEffect(resetTest, [login.draft, resetTest]);
 
   function changeProtocol(newProtocol: Protocol): void {

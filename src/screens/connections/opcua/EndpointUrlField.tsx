@@ -13,7 +13,7 @@ import {
 export function EndpointUrlField(): ReactElement {
   const { t } = useTranslation();
   const { trigger } = useFormContext();
-  const host = useFormField<string>('host');
+  const { ref: inputRef, ...host } = useFormField<string>('host');
   const port = useFormField<number>('port');
   const endpointUrl = useFormField<string | undefined>('params.endpointUrl');
   // The socket goes to host and port, so the field shows them even if the stored URL differs.
@@ -36,7 +36,7 @@ export function EndpointUrlField(): ReactElement {
   return (
     <TextField
       isLiteral
-      ref={host.ref}
+      ref={inputRef}
       inputMode="url"
       label={t('opcUa.form.endpointUrl')}
       placeholder="opc.tcp://192.168.1.10:4840"
