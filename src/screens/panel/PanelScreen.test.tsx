@@ -149,10 +149,8 @@ test('no Svg is larger than the screen at any zoom', async () => {
 test('a drag renders only the selection', async () => {
   await renderPanelScreen('design');
   await pinch(10);
-  // At this zoom of 100%, display0 spans (52, 120) to (212, 200).
-  await sendTouches('Down', [130, 160]);
-  await sendTouches('Up', [130, 160]);
   mockRenderedIds.clear();
+  // At this zoom of 100%, display0 spans (52, 120) to (212, 200).
   await sendTouches('Down', [130, 160]);
   for (const y of [180, 220, 260]) await sendTouches('Move', [130, y]);
   await sendTouches('Up', [130, 260]);
