@@ -1,0 +1,102 @@
+// Every alarm that is not Normal, with the actions for all of them.
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Row';
+import { useObservable } from '../../hooks/useObservable';
+import type { AlarmMonitor } from '../../runtime/alarms/alarmMonitor';
+import { needsAcknowledgement } from '../../runtime/alarms/alarmStateMachine';
+import type { Annunciator } from '../../services/alarms/Annunciator';
+import { spacing } from '../../theme/tokens';
+import { ActiveAlarmCard } from './ActiveAlarmCard';
+import { AlarmMenu } from './AlarmMenu';
+
+/** A new alarm goes to the top, and must not arrive out of view. */
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+interface ActiveAlarmListProps {
+  alarms: AlarmMonitor;
+  annunciator: Annunciator;
+  hasDefinitions: boolean;
+  findWidgetAction(tagId: string): (() => void) | null;
+  onClose(): void;
+}
+
+export function ActiveAlarmList(props: ActiveAlarmListProps): ReactElement {
+  const { alarms, annunciator, hasDefinitions, findWidgetAction, onClose } = props;
+  const { t } = useTranslation();
+  const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
+  const entries = useObservable(alarms.entries);
+  const isSounding = useObservable(annunciator.isSounding);
+  const unacknowledgedIds = entries.flatMap(({ id, state }) =>
+    needsAcknowledgement(state) ? [id] : [],
+  );
+  const menuEntry = entries.find(({ id }) => id === menuEntryId);
+  if (menuEntryId !== null && !menuEntry) setMenuEntryId(null);
+  const showWidget = menuEntry?.tag && findWidgetAction(menuEntry.tag.id);
+
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        badgeIcon="check"
+        title={t('alarms.active.emptyTitle')}
+        text={t(hasDefinitions ? 'alarms.active.emptyText' : 'alarms.active.undefinedText')}
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.list}>
+        <FlashList
+          data={entries}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+          renderItem={({ item }) => (
+            <ActiveAlarmCard entry={item} alarms={alarms} onOpenMenu={setMenuEntryId} />
+          )}
+          contentContainerStyle={styles.content}
+        />
+      </View>
+      <View style={styles.actions}>
+        <Row>
+          <Button
+            variant="secondary"
+            icon="volume-off"
+            label={t('alarms.active.silence')}
+            isDisabled={!isSounding}
+            onPress={() => annunciator.silence()}
+          />
+          <Button
+            label={t('alarms.active.acknowledgeAll')}
+            isDisabled={unacknowledgedIds.length === 0}
+            onPress={() => alarms.acknowledge(unacknowledgedIds)}
+          />
+        </Row>
+      </View>
+      {menuEntry && (
+        <AlarmMenu
+          entry={menuEntry}
+          alarms={alarms}
+          onShowWidget={
+            showWidget
+              ? () => {
+                  onClose();
+                  showWidget();
+                }
+              : null
+          }
+          onClose={() => setMenuEntryId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginTop: spacing.md },
+  content: { paddingHorizontal: spacing.lg },
+  actions: { padding: spacing.lg, paddingTop: spacing.md },
+});
