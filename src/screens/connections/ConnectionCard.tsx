@@ -16,6 +16,8 @@ import { useFormatMessage } from '../../hooks/useFormatMessage';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { spacing } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
+import { SimulateSwitch } from '../simulation/SimulateSwitch';
+import { useIsSimulating } from '../simulation/useIsSimulating';
 import { describeConnection, PROTOCOL_ICONS, STATE_TONES } from './describeConnection';
 
 interface ConnectionCardProps {
@@ -42,6 +44,8 @@ export function ConnectionCard(props: ConnectionCardProps): ReactElement {
   );
 
   const state = isTesting ? 'Connecting' : (report?.state ?? 'Disconnected');
+  const isSimulating = useIsSimulating(projectId, connection.id) && !isTesting;
+  const stateLabel = t(isSimulating ? 'simulation.simulating' : `connections.states.${state}`);
   const scan = report?.scan;
   const statistics = [
     [t('projects.sections.tags'), String(connection.tags.length)],
@@ -61,7 +65,7 @@ export function ConnectionCard(props: ConnectionCardProps): ReactElement {
     <Card>
       <Touchable
         label={t('connections.editNamed', { name: connection.name })}
-        accessibilityHint={`${t(`connections.states.${state}`)}. ${lastUse}`}
+        accessibilityHint={`${stateLabel}. ${lastUse}`}
         onPress={onOpen}
         onLongPress={onOpenMenu}
         style={styles.heading}
@@ -75,7 +79,7 @@ export function ConnectionCard(props: ConnectionCardProps): ReactElement {
             {describeConnection(connection, t)}
           </AppText>
         </View>
-        <Badge hasDot tone={STATE_TONES[state]} label={t(`connections.states.${state}`)} />
+        <Badge hasDot tone={isSimulating ? 'warning' : STATE_TONES[state]} label={stateLabel} />
       </Touchable>
       <View style={styles.body}>
         {report?.reason && !isTesting && (
@@ -94,6 +98,9 @@ export function ConnectionCard(props: ConnectionCardProps): ReactElement {
             </View>
           ))}
         </Row>
+        {connection.protocol !== 'Simulated' && (
+          <SimulateSwitch projectId={projectId} connection={connection} />
+        )}
       </View>
       <View style={styles.footer}>
         <AppText variant="caption" color="secondaryText" style={styles.texts}>
