@@ -5,6 +5,7 @@ import { copyAlarms } from './derivedAlarms';
 import {
   listBoundTags,
   matchTags,
+  relabelAlarmMessage,
   replaceInLabel,
   replaceInName,
   retargetWidgets,
@@ -97,6 +98,13 @@ test('suggests the numbered replacement that has a match', () => {
     buildWidget({ type: 'pump', bindings: { value: 'P101_Run' } }),
   ]);
   expect(suggestReplacements(sources)).toEqual([{ searchText: 'P101', replacementText: 'P102' }]);
+});
+
+test('a copied alarm message always names its equipment', () => {
+  expect(relabelAlarmMessage('P-101 tripped', defaultRule)).toBe('P-102 tripped');
+  expect(relabelAlarmMessage('Pump tripped', defaultRule, 'Backup')).toBe(
+    'Backup P102: Pump tripped',
+  );
 });
 
 test('copies an alarm to the matched tag once', () => {

@@ -41,6 +41,18 @@ export function replaceInLabel(label: string, rule: TextReplacement): string {
   return label.replace(pattern, (_, separator) => `${replacement[1]}${separator}${replacement[2]}`);
 }
 
+/** A message that the rule leaves as it is gets a prefix, so that the two alarms can be told apart. */
+export function relabelAlarmMessage(
+  message: string,
+  rule: TextReplacement,
+  connectionName = '',
+): string {
+  const replacedMessage = replaceInLabel(message, rule);
+  if (replacedMessage !== message) return replacedMessage;
+  const prefix = `${connectionName} ${rule.replacementText}`.trim();
+  return prefix ? `${prefix}: ${message}` : message;
+}
+
 export function listBoundTags(document: ProjectDocument, widgets: readonly Widget[]): TagEntry[] {
   const tags = indexTags(document.connections);
   const tagIds = new Set(widgets.flatMap(listBindings).map(([, tagId]) => tagId));

@@ -15,7 +15,7 @@ import {
   indexMatches,
   listBoundTags,
   matchTags,
-  replaceInLabel,
+  relabelAlarmMessage,
   retargetWidgets,
   type RetargetRule,
 } from '../../../designer/retarget';
@@ -59,10 +59,11 @@ export function RetargetForm({ document, widgets, onSubmit }: RetargetFormProps)
   const matches = matchTags(document, sources, rule);
   const misses = matches.filter((match) => !match.target);
   const newTagIds = indexMatches(matches);
+  const connectionName = document.connections.find(({ id }) => id === rule.connectionId)?.name;
   const alarms = copyAlarms(
     document.alarms,
     newTagIds,
-    (text) => replaceInLabel(text, rule),
+    (message) => relabelAlarmMessage(message, rule, connectionName),
     createId,
   );
 
