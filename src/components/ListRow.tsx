@@ -1,7 +1,7 @@
 // A row with a title, a subtitle and something at either end.
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { spacing } from '../theme/tokens';
+import { spacing, type Colors } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -11,6 +11,7 @@ export interface ListRowProps {
   subtitle?: string;
   subtitleLineCount?: number;
   icon?: IconName;
+  iconColor?: keyof Colors;
   /** Text at the end of the row, such as a setting's value. */
   value?: string;
   /** Not for controls, if the row has onPress: a screen reader treats the row as one element. */
@@ -40,7 +41,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           color={selection.isSelected ? 'primary' : 'secondaryText'}
         />
       )}
-      {icon && <Icon name={icon} color={isDanger ? 'dangerText' : 'primary'} />}
+      {icon && <Icon name={icon} color={isDanger ? 'dangerText' : props.iconColor} />}
       <View style={styles.texts}>
         <AppText variant="rowTitle" color={isDanger ? 'dangerText' : 'text'} numberOfLines={2}>
           {title}

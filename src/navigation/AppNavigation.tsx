@@ -10,6 +10,8 @@ import { ToastHost } from '../components/ToastHost';
 import { useAppServices } from '../hooks/useAppServices';
 import { useSetting } from '../hooks/useSetting';
 import { TrustPromptHost } from '../screens/certificates/TrustPromptHost';
+import { PinPromptHost } from '../screens/lock/PinPromptHost';
+import { useLockedNavigationState } from '../screens/lock/useLockedNavigationState';
 import { OrphanedReleaseSheet } from '../screens/panel/run/OrphanedReleaseSheet';
 import { UpgradeHost } from '../screens/upgrade/UpgradeHost';
 import { darkColors, lightColors } from '../theme/tokens';
@@ -26,6 +28,7 @@ const NAVIGATION_THEMES = {
 
 export function AppNavigation(): ReactElement {
   const { projects } = useAppServices();
+  const lockedState = useLockedNavigationState();
   const systemScheme = useColorScheme();
   const themeSetting = useSetting('theme');
   const isDark = (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark';
@@ -33,6 +36,7 @@ export function AppNavigation(): ReactElement {
     <ThemeContext value={isDark ? darkTheme : lightTheme}>
       <ErrorBoundary>
         <NavigationContainer
+          initialState={lockedState}
           theme={NAVIGATION_THEMES[isDark ? 'dark' : 'light']}
           onStateChange={() => void projects.flush()}
         >
@@ -43,6 +47,7 @@ export function AppNavigation(): ReactElement {
             <OrphanedReleaseSheet />
             <TrustPromptHost />
             <UpgradeHost />
+            <PinPromptHost />
           </OverlayProvider>
           <ToastHost />
         </NavigationContainer>

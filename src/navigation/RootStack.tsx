@@ -1,8 +1,11 @@
 // The tabs, and the screens that open above them.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AlarmFormScreen } from '../screens/alarms/AlarmFormScreen';
+import { EventLogScreen } from '../screens/alarms/EventLogScreen';
 import { CertificatesScreen } from '../screens/certificates/CertificatesScreen';
 import { ConnectionFormScreen } from '../screens/connections/ConnectionFormScreen';
+import { LockGate } from '../screens/lock/LockGate';
 import { PanelScreen } from '../screens/panel/PanelScreen';
 import { ProjectScreen } from '../screens/project/ProjectScreen';
 import { BrowseTagsScreen } from '../screens/tags/browse/BrowseTagsScreen';
@@ -14,7 +17,10 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function RootStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <LockGate route={route}>{children}</LockGate>}
+    >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Project" component={ProjectScreen} />
       {/* The swipe back of iOS would take a pan of the canvas. */}
@@ -22,6 +28,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ConnectionForm" component={ConnectionFormScreen} />
       <Stack.Screen name="TagForm" component={TagFormScreen} />
       <Stack.Screen name="BrowseTags" component={BrowseTagsScreen} />
+      <Stack.Screen name="AlarmForm" component={AlarmFormScreen} />
+      <Stack.Screen name="EventLog" component={EventLogScreen} />
       <Stack.Screen name="Certificates" component={CertificatesScreen} />
     </Stack.Navigator>
   );

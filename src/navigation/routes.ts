@@ -2,7 +2,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export const PROJECT_SECTIONS = ['panels', 'connections', 'tags'] as const;
+export const PROJECT_SECTIONS = ['panels', 'connections', 'tags', 'alarms'] as const;
 
 export type ProjectSection = (typeof PROJECT_SECTIONS)[number];
 

@@ -43,6 +43,7 @@ export const ActiveAlarmCard = memo(function ActiveAlarmCard({
     <Card style={styles.card}>
       <ListRow
         icon={shelf ? 'snooze' : icon.name}
+        iconColor={entry.isActive && !shelf ? icon.color : 'secondaryText'}
         title={name}
         subtitle={lines.filter(Boolean).join('\n')}
         subtitleLineCount={4}

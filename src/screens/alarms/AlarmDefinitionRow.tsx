@@ -29,6 +29,7 @@ export function AlarmDefinitionRow({ alarm, tag, onPress }: AlarmDefinitionRowPr
   return (
     <ListRow
       icon={name}
+      iconColor={color}
       title={alarm.message}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={

@@ -52,6 +52,7 @@ export const EventRow = memo(function EventRow({ event }: { event: LogEvent }): 
   return (
     <ListRow
       icon={name}
+      iconColor={color}
       title={subject || action}
       subtitle={[details.filter(Boolean).join(' · '), note].filter(Boolean).join('\n')}
       subtitleLineCount={5}

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
 import type { ProjectSection, ScreenProps } from '../../navigation/routes';
+import { AlarmsSection } from '../alarms/AlarmsSection';
 import { ConnectionsSection } from '../connections/ConnectionsSection';
 import { TagsSection } from '../tags/TagsSection';
 import { PanelsSection } from './PanelsSection';
@@ -12,6 +13,7 @@ const SECTIONS: Record<ProjectSection, ComponentType<SectionProps>> = {
   panels: PanelsSection,
   connections: ConnectionsSection,
   tags: TagsSection,
+  alarms: AlarmsSection,
 };
 
 export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement | null {
