@@ -18,6 +18,8 @@ export type RootRoutes = {
   Project: { projectId: string; section?: ProjectSection; connectionId?: string };
   /** Without panelId, the start panel. */
   Panel: { projectId: string; panelId?: string; mode: 'design' | 'run' };
+  /** The full-screen chart of a trend widget. */
+  Trend: { projectId: string; widgetId: string };
   /** Without connectionId, a new connection. isCopy: a new one that starts as that one. */
   ConnectionForm: { projectId: string; connectionId?: string; isCopy?: boolean };
   /** Without tagId, a new tag. */

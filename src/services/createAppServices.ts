@@ -16,6 +16,7 @@ import { createDeviceState } from '../storage/createDeviceState';
 import { Database } from '../storage/Database';
 import { createEventLog } from '../storage/history/createEventLog';
 import { HISTORY_MIGRATIONS } from '../storage/history/historyMigrations';
+import { TrendRepository } from '../storage/history/TrendRepository';
 import { PROJECT_MIGRATIONS } from '../storage/projectMigrations';
 import { ProjectRepository } from '../storage/ProjectRepository';
 import { createFeedbackStore, type FeedbackStore } from '../stores/createFeedbackStore';
@@ -30,6 +31,7 @@ import type { OperatorLock } from './lock/OperatorLock';
 import type { ViewOnlyProjects } from './lock/ViewOnlyProjects';
 import { SecurityService } from './security/SecurityService';
 import { watchDeletedConnections } from './security/watchDeletedConnections';
+import { TrendHistory } from './trend-history/TrendHistory';
 
 export const PROJECT_DATABASE_NAME = 'projects.db';
 export const HISTORY_DATABASE_NAME = 'history.db';
@@ -50,6 +52,7 @@ export interface AppServices extends Pick<
   runtime: Runtime;
   security: SecurityService;
   settings: SettingsStore;
+  trendHistory: TrendHistory;
   viewOnly: ViewOnlyProjects;
   widgetClipboard: MutableObservable<WidgetClipboard | null>;
 }
@@ -107,8 +110,17 @@ export async function createAppServices(
   const historyDatabase = new Database(await dependencies.openDatabase(HISTORY_DATABASE_NAME));
   await historyDatabase.migrate(HISTORY_MIGRATIONS);
   const eventLog = createEventLog(historyDatabase);
+  const trendHistory = new TrendHistory({
+    clock,
+    isActive,
+    settings,
+    repository: new TrendRepository(historyDatabase),
+    getTier: () => entitlements.getTier(),
+    onError: feedback.showError,
+  });
   projects.subscribeToDeletions((projectId) => {
     eventLog.deleteProjectEvents(projectId).catch(feedback.showError);
+    trendHistory.deleteProject(projectId).catch(feedback.showError);
   });
 
   const { crypto, secrets } = dependencies;
@@ -166,6 +178,7 @@ export async function createAppServices(
     runtime,
     security,
     settings,
+    trendHistory,
     viewOnly,
     widgetClipboard: createObservable<WidgetClipboard | null>(null),
   };
