@@ -4,6 +4,7 @@ const untranspiledPackages = [
   '@react-native',
   '@?expo',
   '@react-navigation',
+  '@exodus',
   '@gluestack-ui',
   '@shopify',
   'd3-',

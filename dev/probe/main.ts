@@ -1,8 +1,12 @@
 // The probe command: runs one subcommand and prints its result as one JSON object.
+import { importCommand } from './importCommand';
 import type { ProbeCommand, ProbeResult } from './probeCommand';
 import { scanCommand } from './scanCommand';
 
-const COMMANDS = new Map<string, ProbeCommand>([['scan', scanCommand]]);
+const COMMANDS = new Map<string, ProbeCommand>([
+  ['scan', scanCommand],
+  ['import', importCommand],
+]);
 
 async function runCommand([name = '', ...commandArguments]: string[]): Promise<ProbeResult> {
   const command = COMMANDS.get(name);

@@ -9,8 +9,8 @@ export interface Selection {
   clear(): void;
 }
 
-export function useSelection(): Selection {
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+export function useSelection(initialIds: readonly string[] = []): Selection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(() => new Set(initialIds));
   function toggleAll(ids: readonly string[]): void {
     setSelectedIds((currentIds) => {
       const nextIds = new Set([...currentIds, ...ids]);

@@ -28,6 +28,7 @@ export type RootRoutes = {
   AlarmForm: { projectId: string; alarmId?: string };
   EventLog: { projectId: string };
   Certificates: undefined;
+  ImportTags: { projectId: string; connectionId: string };
   BrowseTags: { projectId: string; connectionId: string };
 };
 
