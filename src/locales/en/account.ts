@@ -1,1 +1,105 @@
-export const account = {};
+export const account = {
+  title: 'Account',
+  settingsHelp: 'Back up and share on your own server',
+  fields: {
+    address: 'Server address',
+    email: 'Email',
+    password: 'Password',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    code: 'Code from the email',
+    passwordHelp: 'At least 10 characters',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+  },
+  rules: {
+    code: 'The code has 6 digits',
+    email: 'Enter an email address, such as name@example.com',
+    newPassword: 'Password 10–128 characters',
+    password: 'Enter your password',
+  },
+  server: {
+    title: 'Your team server',
+    text: 'Tagdeck needs no account. A server of your own adds backup, version history and sharing. Device passwords and PLC traffic never reach it.',
+    label: 'Server',
+    submit: 'Continue',
+    change: 'Change',
+    invalid: 'Enter an address, such as tagdeck.example.com',
+    httpsRequired:
+      'Use an https:// address. With http://, anyone on the network could read your password and change your projects.',
+  },
+  signIn: {
+    title: 'Sign in',
+    text: 'Only the projects that you choose are backed up.',
+    revoked:
+      'The server signed this device out. Your projects are still here. Sign in to sync them.',
+    back: 'Back to sign in',
+  },
+  register: {
+    title: 'Create account',
+    text: 'The server will email you a code to confirm the address.',
+  },
+  verify: {
+    title: 'Check your email',
+    text: 'Enter the code that was sent to {{email}}. It works for 15 minutes. If you already have an account, sign in instead.',
+    submit: 'Confirm email',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+  },
+  reset: {
+    link: 'Forgot your password?',
+    title: 'Reset your password',
+    text: 'If this email has an account, it gets a code.',
+    send: 'Send code',
+    codeText: 'Enter the code that was sent to {{email}}. Your other devices will be signed out.',
+    submit: 'Set password',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    current: 'This device',
+    lastSeen: 'Last seen {{time}}',
+    revoke: 'Sign out {{name}}',
+    revokeTitle: 'Sign out {{name}}?',
+    revokeText: 'It stops syncing at once. The projects that are on it stay there.',
+  },
+  changePassword: {
+    title: 'Change password',
+    text: 'Your other devices will be signed out.',
+    done: 'Password changed',
+  },
+  signOut: {
+    title: 'Sign out',
+    question: 'Sign out?',
+    text: 'Your projects stay on this device. They sync again when you sign in.',
+    localOnly:
+      'Signed out here, but the server did not answer. Remove this device from another one.',
+  },
+  delete: {
+    title: 'Delete account',
+    text: 'This deletes the projects that you own from the server, with their history, for every member. Copies on devices stay. This cannot be undone.',
+    done: 'Account deleted',
+  },
+  errors: {
+    alreadyMember: 'This person is already a member.',
+    forbidden: 'Your role in this project does not allow that. Ask its owner.',
+    invalidCode: 'This code is wrong or has expired. Check it, or ask for a new one.',
+    invalidCredentials:
+      'The email or password is wrong. If you never confirmed your email, create the account again.',
+    notFound: 'This is no longer on the server.',
+    projectIdTaken:
+      'Another account owns this project on the server. Ask for an invitation, or back up a duplicate.',
+    projectNotFound: 'This project was deleted from the server, or is no longer shared with you.',
+    rateLimited_one: 'Too many attempts. Try again in {{count}} minute.',
+    rateLimited_other: 'Too many attempts. Try again in {{count}} minutes.',
+    refused: 'The server refused this. Check what you entered, and that the server is up to date.',
+    revisionConflict: 'Someone has just changed this project. Check the history and try again.',
+    serverOutdated: 'The server is too old for this version of Tagdeck. Ask for it to be updated.',
+    signedOut: 'You are signed out. Sign in under Settings, Account.',
+    unavailable: 'The server has a fault. Try again later, or tell whoever runs it.',
+    unexpectedResponse: 'What answers at this address is not a Tagdeck server. Check the address.',
+    unreachable:
+      'The server does not answer. Check the network, the address, and that this device trusts its certificate.',
+    weakPassword: 'Choose a password of at least 10 characters that is not your email.',
+    wrongPassword: 'This is not your current password.',
+  },
+};
