@@ -133,7 +133,7 @@ test('a navigation button opens its panel, and the panel menu leads back', async
   await runProject(app, project);
   await canvas.tap(link);
   await expect(app.find('img', 'Setpoint: 0.0')).toBeVisible();
-  await app.tap('Panels');
+  await app.tap('Menu');
   await app.tap('Overview', 'radio');
   await expect(app.find('button', 'Details')).toBeVisible();
 });

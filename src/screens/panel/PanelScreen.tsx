@@ -9,6 +9,8 @@ import { TopBar } from '../../components/TopBar';
 import { findPanel, findStartPanel } from '../../domain/documentQueries';
 import { useProjectDocument } from '../../hooks/useProjectDocument';
 import type { ScreenProps } from '../../navigation/routes';
+import { useIsLocked } from '../lock/useIsLocked';
+import { useLockGuard } from '../lock/useLockGuard';
 import { PanelWorkspace } from './PanelWorkspace';
 
 export function PanelScreen({ route, navigation }: ScreenProps<'Panel'>): ReactElement {
@@ -21,6 +23,8 @@ export function PanelScreen({ route, navigation }: ScreenProps<'Panel'>): ReactE
     [navigation],
   );
   const goBack = useCallback(() => navigation.goBack(), [navigation]);
+  const isLocked = useIsLocked();
+  useLockGuard();
 
   if (!document || !panel) {
     return (
@@ -36,7 +40,7 @@ export function PanelScreen({ route, navigation }: ScreenProps<'Panel'>): ReactE
       </Screen>
     );
   }
-  const isEditing = mode === 'design' && !document.project.isExample;
+  const isEditing = mode === 'design' && !document.project.isExample && !isLocked;
   return (
     <PanelWorkspace
       key={projectId}

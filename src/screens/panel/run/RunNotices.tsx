@@ -22,7 +22,8 @@ export function RunNotices({ session, isPanelEmpty }: RunNoticesProps): ReactEle
   const styles = useStyles();
   const releases = useObservable(session.unconfirmedReleases);
   const writeBlock = useObservable(session.writeBlock);
-  if (releases.length === 0 && !writeBlock && !isPanelEmpty) return null;
+  const hasStorageFault = useObservable(session.hasStorageFault);
+  if (releases.length === 0 && !writeBlock && !hasStorageFault && !isPanelEmpty) return null;
   const tagNames = [...new Set(releases.map(({ tagName }) => tagName))];
   return (
     <View style={[styles.bar, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
@@ -35,6 +36,7 @@ export function RunNotices({ session, isPanelEmpty }: RunNoticesProps): ReactEle
             text={t('run.release.retrying', { tags: tagNames.join(', ') })}
           />
         )}
+        {hasStorageFault && <Notice tone="danger" icon="error" text={t('alarms.storageFault')} />}
         {writeBlock && <Notice tone="warning" icon="lock" text={formatMessage(writeBlock)} />}
         {isPanelEmpty && <Notice icon="info" text={t('run.emptyPanel')} />}
       </View>

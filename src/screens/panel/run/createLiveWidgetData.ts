@@ -1,8 +1,9 @@
-// Gives widgets the values, trends and write states of a running session.
+// Gives widgets the values, trends, alarms and write states of a running session.
 import type { CancelTimer, Clock } from '../../../domain/clock';
 import type { ProjectDocument } from '../../../domain/projectDocument';
 import { getWriteTagId } from '../../../domain/widgetBase';
 import type { RuntimeSession } from '../../../runtime/runtimeSession';
+import { listMarkedTagIds } from '../../../services/alarms/alarmWidgets';
 import type { LiveWidgetData } from '../../../widgets/WidgetDataSource';
 import { isControl } from '../../../widgets/widgetOperations';
 import type { WidgetStatuses } from './WidgetStatuses';
@@ -15,7 +16,9 @@ export function createLiveWidgetData(
   statuses: WidgetStatuses,
   clock: Clock,
 ): LiveWidgetData {
-  const controls = document.panels.flatMap((panel) => panel.widgets).filter(isControl);
+  const widgets = document.panels.flatMap((panel) => panel.widgets);
+  const markedTagIds = new Map(widgets.map((widget) => [widget.id, listMarkedTagIds(widget)]));
+  const controls = widgets.filter(isControl);
   const writeTagIds = new Map(controls.map(({ id, bindings }) => [id, getWriteTagId(bindings)]));
 
   function observePendingWrite(widgetId: string) {
@@ -42,11 +45,16 @@ export function createLiveWidgetData(
     getStatus: (widgetId) => ({
       ...statuses.observe(widgetId).get(),
       isPending: observePendingWrite(widgetId)?.get(),
+      isViewOnly: writeTagIds.has(widgetId) && session.writeBlock.get() !== null,
+      alarmPriority: session.alarms.findEntryForTags(markedTagIds.get(widgetId) ?? [])?.priority,
     }),
     subscribeToStatus(widgetId, listener) {
-      const subscriptions = [statuses.observe(widgetId), observePendingWrite(widgetId)].map(
-        (observable) => observable?.subscribe(listener),
-      );
+      const subscriptions = [
+        statuses.observe(widgetId),
+        observePendingWrite(widgetId),
+        session.writeBlock,
+        session.alarms.entries,
+      ].map((observable) => observable?.subscribe(listener));
       return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
     },
   };

@@ -2,22 +2,27 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useCopyExample } from '../../../hooks/useCopyExample';
 import { useSetting } from '../../../hooks/useSetting';
 import type { Widget } from '../../../widgets/definitions';
 import type { LiveWidgetData } from '../../../widgets/WidgetDataSource';
+import { useIsLocked } from '../../lock/useIsLocked';
+import { SimulationBanner } from '../../simulation/SimulationBanner';
 import type { PanelModeContext, PanelModeSlots } from '../panelMode';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ControlSheets } from './ControlSheets';
 import { createLiveWidgetData } from './createLiveWidgetData';
 import { KeepAwake } from './KeepAwake';
-import { PanelMenuButton } from './PanelMenuButton';
 import { RunHeader } from './RunHeader';
 import { RunNotices } from './RunNotices';
 import { startControlTouch } from './startControlTouch';
 import { useControlCommands } from './useControlCommands';
+import { useRunAlarms } from './useRunAlarms';
+import { useRunMenu } from './useRunMenu';
 import { useRuntimeSession } from './useRuntimeSession';
+import { useWriteBlock } from './useWriteBlock';
 import { WidgetStatuses } from './WidgetStatuses';
 
 interface RunMode extends PanelModeSlots {
@@ -28,11 +33,15 @@ interface RunMode extends PanelModeSlots {
 export function useRunMode(context: PanelModeContext): RunMode {
   const { isActive, document, panel, viewportController } = context;
   const { t } = useTranslation();
-  const { clock, feedback } = useAppServices();
+  const { clock, feedback, operatorLock } = useAppServices();
   const copyExample = useCopyExample();
   const isKeepAwakeEnabled = useSetting('isKeepAwakeEnabled');
   const session = useRuntimeSession(document, panel.id, isActive);
   const commands = useControlCommands(session, context);
+  useWriteBlock(session, document);
+  const isLocked = useIsLocked();
+  const menu = useRunMenu(context);
+  const alarms = useRunAlarms(session, context);
   const [statuses] = useState(() => new WidgetStatuses());
   const liveData = useMemo(
     () => (session ? createLiveWidgetData(session, document, statuses, clock) : undefined),
@@ -41,6 +50,7 @@ export function useRunMode(context: PanelModeContext): RunMode {
   const activateWidget = useMemo(() => commands?.activate.bind(commands), [commands]);
 
   async function openDesigner(): Promise<void> {
+    if (isLocked && !(await operatorLock.authorize('unlock'))) return;
     if (!document.project.isExample) return context.toggleMode();
     const isConfirmed = await feedback.confirm({
       title: t('run.example.title'),
@@ -54,26 +64,31 @@ export function useRunMode(context: PanelModeContext): RunMode {
     liveData,
     activateWidget,
     header: (
-      <RunHeader onBack={context.goBack} banner={session && <ConnectionBanner session={session} />}>
-        {document.panels.length > 1 && (
-          <PanelMenuButton
-            panels={document.panels}
-            openPanelId={panel.id}
-            onSelect={context.openPanel}
+      <>
+        <RunHeader
+          onBack={context.goBack}
+          banner={session && <ConnectionBanner session={session} />}
+        >
+          <IconButton isOnTopBar icon="menu" label={t('lock.menu.title')} onPress={menu.openMenu} />
+          {alarms.bell}
+          <Button
+            variant="topBar"
+            icon={isLocked ? 'lock' : 'edit'}
+            label={t('run.design')}
+            onPress={() => void openDesigner()}
           />
+        </RunHeader>
+        {session && (
+          <SimulationBanner connections={session.connections} onPress={menu.openSimulation} />
         )}
-        <Button
-          variant="topBar"
-          icon="edit"
-          label={t('run.design')}
-          onPress={() => void openDesigner()}
-        />
-      </RunHeader>
+      </>
     ),
+    canvasOverlay: alarms.highlight,
     footer: session && <RunNotices session={session} isPanelEmpty={panel.widgets.length === 0} />,
     sheets: (
       <>
         {commands && <ControlSheets commands={commands} />}
+        {menu.sheet}
         {isKeepAwakeEnabled && <KeepAwake />}
       </>
     ),
