@@ -5,7 +5,7 @@ import { appendTrendSamples, type RecordedSample } from './appendTrendSamples';
 import { buildExtremesQuery, floorToBucket, LEVEL_SHIFTS } from './trendLayout';
 
 const DAY_MS = 86_400_000;
-/** Twice the longest poll interval: how far beyond a range a line's next sample is searched. */
+/** How far beyond a range the next sample of a line is searched: many times the longest poll. */
 const NEIGHBOR_SEARCH_MS = 120_000;
 
 /** Wall time in milliseconds, both ends included. */
