@@ -29,6 +29,9 @@ export const trends = {
     text: 'This trend has no tag. Choose one for it in Design.',
   },
   notices: {
+    alarms_one: '{{count}} alarm needs acknowledgement.',
+    alarms_other: '{{count}} alarms need acknowledgement.',
+    showPanel: 'Back to the panel',
     free: 'Free shows the last 1,000 samples of this run.',
     lapsed: 'Your history still opens and exports. Recording more needs Pro.',
     getPro: 'Keep the history with Pro',

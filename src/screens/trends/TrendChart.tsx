@@ -14,6 +14,8 @@ import { useLocale } from '../../hooks/useLocale';
 import { useObservable } from '../../hooks/useObservable';
 import { spacing } from '../../theme/tokens';
 import type { WidgetOf } from '../../widgets/definitions';
+import { useIsLocked } from '../lock/useIsLocked';
+import { AlarmNotice } from './AlarmNotice';
 import { formatSpan, formatTimeRange } from './chartLabels';
 import { ChartLegend } from './ChartLegend';
 import { ChartToolbar } from './ChartToolbar';
@@ -36,12 +38,12 @@ export function TrendChart({ document, widget, onBack }: TrendChartProps): React
   const { project } = document;
   const { t } = useTranslation();
   const { dateLocale } = useLocale();
-  const { operatorLock, trendHistory } = useAppServices();
+  const { trendHistory } = useAppServices();
   const { bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   // The share sheet and the store are other apps, so a locked panel offers neither.
-  const isLocked = useObservable(operatorLock.lockedProjectId) !== null;
+  const isLocked = useIsLocked();
   const run = useObservable(trendHistory.runs).find(
     ({ session }) => session.projectId === project.id,
   );
@@ -77,7 +79,7 @@ export function TrendChart({ document, widget, onBack }: TrendChartProps): React
             isOnTopBar
             icon="ios-share"
             label={t('trends.export.action')}
-            isDisabled={isExporting}
+            isDisabled={isExporting || visibleSeries.length === 0}
             onPress={() => void exportRange(visibleSeries, range)}
           />
         )
@@ -124,6 +126,7 @@ export function TrendChart({ document, widget, onBack }: TrendChartProps): React
         </View>
         <View style={isLandscape ? styles.sideColumn : styles.bottomColumn}>
           <ScrollView contentContainerStyle={styles.details}>
+            {run && <AlarmNotice alarms={run.session.alarms} onBack={onBack} />}
             <ChartLegend
               series={series}
               range={range}

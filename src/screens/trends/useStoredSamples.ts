@@ -6,8 +6,8 @@ import type { TrendSample } from '../../runtime/tagValue';
 import type { TimeRange } from '../../storage/history/TrendRepository';
 import { resolveTimeRange, type TimeWindow } from './timeWindow';
 
-/** Between two loads, the run's ring buffer supplies the new samples of a live chart. */
-const LIVE_RELOAD_INTERVAL_MS = 20_000;
+/** Between two loads, the run's ring buffer supplies the new samples. */
+const RELOAD_INTERVAL_MS = 20_000;
 
 interface StoredSamplesRequest {
   projectId: string;
@@ -44,7 +44,7 @@ export function useStoredSamples(request: StoredSamplesRequest): StoredSamples {
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState(NO_RESULT);
   const requestKey = JSON.stringify([projectId, tagIds, window, pixelCount, attemptCount]);
-  const reloadIndex = window.endMs === null ? Math.floor(nowMs / LIVE_RELOAD_INTERVAL_MS) : null;
+  const reloadIndex = Math.floor(nowMs / RELOAD_INTERVAL_MS);
 
   const loadSamples = useEffectEvent(async () => {
     const range = resolveTimeRange(window, nowMs);

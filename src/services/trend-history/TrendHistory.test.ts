@@ -64,6 +64,7 @@ async function startRecording({ initialTier = 'Pro' as Tier, isExample = false }
       );
     },
     async readLine() {
+      await history.runs.get()[0]?.recorder.flush();
       const reader = await history.openReader();
       const range = [startMs - 100_000, startMs + 100_000] as const;
       return (await reader.readExtremes('project', 'level', range, 1000)).map(({ v }) => v);
@@ -142,7 +143,14 @@ describe('with a full disk', () => {
     await run.readLine();
     // SQLite never lowers the limit below the present size of the file.
     await run.database.query('PRAGMA max_page_count = 1');
-    await run.clock.advance(300_000);
+    for (
+      let batchCount = 0;
+      batchCount < 100 && run.onError.mock.calls.length === 0;
+      batchCount += 1
+    ) {
+      await run.clock.advance(BATCH_INTERVAL_MS);
+    }
+    await run.clock.advance(2 * BATCH_INTERVAL_MS);
     return run;
   }
 
@@ -166,6 +174,7 @@ describe('with a full disk', () => {
     await run.database.query('PRAGMA max_page_count = 100000');
     run.history.runs.get()[0]!.recorder.resume();
     await run.scanValues(7);
+    await run.history.runs.get()[0]!.recorder.flush();
     const reader = await run.history.openReader();
     const extent = await reader.readExtent('project', ['level']);
     const line = await reader.readExtremes('project', 'level', extent!, 1000);
@@ -208,7 +217,7 @@ describe('retention', () => {
       run.clock.wallOffsetMs += DAY_MS;
       await run.scanValues(value);
     }
-    await run.history.openReader();
+    await run.history.runs.get()[0].recorder.flush();
   }
 
   test('a lower setting applies at once', async () => {

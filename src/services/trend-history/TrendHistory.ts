@@ -71,9 +71,8 @@ export class TrendHistory {
     };
   }
 
-  /** Resolves once every sample so far is stored, so that reads include them. */
-  async openReader(): Promise<TrendReader> {
-    for (const { recorder } of this.runs.get()) void recorder.flush();
+  /** Waits for the queued writes and deletions. A run's open batch is only in its ring buffer. */
+  openReader(): Promise<TrendReader> {
     return this.enqueue(async () => this.dependencies.repository);
   }
 
