@@ -8,6 +8,7 @@ import { ConnectionFormScreen } from '../screens/connections/ConnectionFormScree
 import { LockGate } from '../screens/lock/LockGate';
 import { PanelScreen } from '../screens/panel/PanelScreen';
 import { ProjectScreen } from '../screens/project/ProjectScreen';
+import { TagImportScreen } from '../screens/tag-import/TagImportScreen';
 import { BrowseTagsScreen } from '../screens/tags/browse/BrowseTagsScreen';
 import { TagFormScreen } from '../screens/tags/form/TagFormScreen';
 import { MainTabs } from './MainTabs';
@@ -27,6 +28,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Panel" component={PanelScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="ConnectionForm" component={ConnectionFormScreen} />
       <Stack.Screen name="TagForm" component={TagFormScreen} />
+      <Stack.Screen name="ImportTags" component={TagImportScreen} />
       <Stack.Screen name="BrowseTags" component={BrowseTagsScreen} />
       <Stack.Screen name="AlarmForm" component={AlarmFormScreen} />
       <Stack.Screen name="EventLog" component={EventLogScreen} />

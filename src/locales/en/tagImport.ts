@@ -186,6 +186,7 @@ export const tagImport = {
     twoScales: 'The unit and the scale column give different scales.',
     scaling: 'Only linear scaling can be imported, not “{{scaling}}”.',
     kepwareAddress: 'Tagdeck can’t read {{text}} as {{dataType}}.',
+    constant: 'This is a constant, which has no address.',
     block: 'This is a block, not a value.',
     peripheral:
       'Peripheral addresses can’t be read. Copy the value to a DB or a marker in the PLC.',

@@ -13,6 +13,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useSelection } from '../../hooks/useSelection';
 import type { ScreenProps } from '../../navigation/routes';
 import { ProjectTopBar, type SectionProps } from '../project/ProjectTopBar';
+import { TagFileMenu } from '../tag-import/TagFileMenu';
 import { searchTags, TagList } from './TagList';
 import { TagSelectionBar } from './TagSelectionBar';
 import { useAddTagActions } from './useAddTagActions';
@@ -61,13 +62,16 @@ export function ConnectionTags({
         name: connection.name,
       })}
       actions={
-        <IconButton
-          isOnTopBar
-          icon="checklist"
-          label={t('tags.selection.start')}
-          isDisabled={connection.tags.length === 0}
-          onPress={() => setIsSelecting(true)}
-        />
+        <>
+          <IconButton
+            isOnTopBar
+            icon="checklist"
+            label={t('tags.selection.start')}
+            isDisabled={connection.tags.length === 0}
+            onPress={() => setIsSelecting(true)}
+          />
+          <TagFileMenu projectId={projectId} connection={connection} />
+        </>
       }
     />
   );

@@ -1,4 +1,5 @@
 // The empty state of a connection without tags.
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -15,7 +16,14 @@ interface NoTagsStateProps {
 
 export function NoTagsState({ projectId, connection, onLeave }: NoTagsStateProps): ReactElement {
   const { t } = useTranslation();
-  const actions = useAddTagActions(projectId, connection);
+  const navigation = useNavigation();
+  const actions = [
+    ...useAddTagActions(projectId, connection),
+    {
+      title: t('tagImport.fromFile'),
+      onPress: () => navigation.navigate('ImportTags', { projectId, connectionId: connection.id }),
+    },
+  ];
   const hasTags = connection.tags.length > 0;
   return (
     <EmptyState

@@ -1,4 +1,5 @@
 // What can be done with the selected tags.
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, type BarAction } from '../../components/ActionBar';
@@ -9,6 +10,7 @@ import type { Tag } from '../../domain/tag';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useEditProject } from '../../hooks/useEditProject';
 import { canMakeWritable } from '../../services/tags/tagRules';
+import { useCreatePanelFromTags } from '../panel/design/useCreatePanelFromTags';
 import { DuplicateTagsForm, type TagSelectionProps } from './DuplicateTagsForm';
 import { useDeleteTags } from './useDeleteTags';
 
@@ -17,6 +19,8 @@ export function TagSelectionBar(props: TagSelectionProps): ReactElement {
   const { t } = useTranslation();
   const { feedback } = useAppServices();
   const editProject = useEditProject(document.project.id);
+  const navigation = useNavigation();
+  const createPanel = useCreatePanelFromTags(document.project.id);
   const deleteTags = useDeleteTags(document);
   const [openSheet, setOpenSheet] = useState<'access' | 'duplicate' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -35,7 +39,15 @@ export function TagSelectionBar(props: TagSelectionProps): ReactElement {
     if (await deleteTags(new Set(tags.map(({ id }) => id)))) onDone();
   }
 
+  async function openNewPanel(): Promise<void> {
+    const panelId = await createPanel(tags, connection.name);
+    if (!panelId) return;
+    onDone();
+    navigation.navigate('Panel', { projectId: document.project.id, panelId, mode: 'design' });
+  }
+
   const actions: BarAction[] = [
+    { icon: 'dashboard-customize', label: t('tagImport.makePanel'), onPress: openNewPanel },
     {
       icon: 'content-copy',
       label: t('actions.duplicate'),

@@ -29,7 +29,10 @@ export function createKepwareS7Entry(block: string, tag: TagDraft): ImportEntry 
   if (areaName.startsWith('P')) {
     return createListEntry(block, name, { key: 'tagImport.skip.peripheral' });
   }
-  const isBit = dataType === 'Bool' && /^(X|B|BYTE|)$/.test(typeName) && suffix !== undefined;
+  // An array of bits, such as X20[8], starts at bit 0.
+  const isBit =
+    dataType === 'Bool' &&
+    (typeName === 'X' || (/^(B|BYTE|)$/.test(typeName) && suffix !== undefined));
   const isString = dataType === 'String' && typeName === 'STRING' && !arrayLength;
   const byteCount = BYTE_COUNTS.find(([pattern]) => pattern.test(typeName))?.[1];
   const isNumber =
@@ -43,7 +46,7 @@ export function createKepwareS7Entry(block: string, tag: TagDraft): ImportEntry 
   }
 
   const area = dbNumber ? `DB${dbNumber}.DB` : areaName.replace('F', 'M');
-  const address = parseS7Address(`${area}X${start}.${isBit ? suffix : 0}`);
+  const address = parseS7Address(`${area}X${start}.${(isBit && suffix) || 0}`);
   if ('key' in address) return createListEntry(block, name, address);
   const dimensions = arrayLength ? [{ lowerBound: 0, length: Number(arrayLength) }] : [];
   const stringLength = isString && suffix ? Number(suffix) : undefined;

@@ -21,6 +21,7 @@ export interface S7Symbol {
 
 const SKIPPED_OPERANDS: [RegExp, Message][] = [
   [/^$/, { key: 'tagImport.skip.noAddress' }],
+  [/^CONSTANT$/i, { key: 'tagImport.skip.constant' }],
   [/^%?(OB|S?FB|S?FC|S?DB|UDT|VAT)\d+$/i, { key: 'tagImport.skip.block' }],
   [/^%?P[IEQA]|:P$/i, { key: 'tagImport.skip.peripheral' }],
   [/^%?[TCZ]\d+$/i, { key: 'tagImport.skip.timer' }],

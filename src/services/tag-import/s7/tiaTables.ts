@@ -56,7 +56,7 @@ export function openHmiTagTable(table: Table): ImportSource | null {
         const name = row.getCell('name');
         const address = getValue(row, 'address');
         const rowPlcName = getValue(row, 'connection');
-        if (address === '') {
+        if (address === '' || /^symbolic/i.test(row.getCell('accessmethod'))) {
           const key = rowPlcName ? 'tagImport.skip.symbolicAccess' : 'tagImport.skip.noAddress';
           return createListEntry(block, name, { key });
         }
