@@ -6,5 +6,6 @@ import { FakeBilling } from './FakeBilling';
 
 export async function createEnvironment(): Promise<DevelopmentEnvironment> {
   const billing = await FakeBilling.load(portableDependencies.settingsStorage);
-  return { dependencies: createPhoneDependencies(billing), controls: { billing } };
+  const dependencies = { ...createPhoneDependencies(billing), isHttpAllowed: true };
+  return { dependencies, controls: { billing } };
 }

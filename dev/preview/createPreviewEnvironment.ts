@@ -48,6 +48,7 @@ export async function createEnvironment(): Promise<DevelopmentEnvironment> {
     dependencies: {
       ...portableDependencies,
       ...controls,
+      isHttpAllowed: true,
       createTransport: () => createBridgeTransport(bridgeUrl),
       crypto: browserCrypto,
       secrets: browserSecretStore,

@@ -17,14 +17,18 @@ export interface ProjectActions {
 
 export function useProjectActions(): ProjectActions {
   const { t } = useTranslation();
-  const { clock, createId, feedback, projects, security } = useAppServices();
+  const { acceptance, clock, createId, feedback, projects, security } = useAppServices();
   const requestAccess = useTierGuard();
   const createBlankPanel = useBlankPanel();
   const getNow = (): string => new Date(clock.getWallMs()).toISOString();
 
-  async function addProject(document: ProjectDocument): Promise<boolean> {
+  async function addProject(
+    document: ProjectDocument,
+    newIds?: ProjectCopy['newIds'],
+  ): Promise<boolean> {
     if (!(await requestAccess({ kind: 'createProject', source: document }))) return false;
     try {
+      if (newIds) await acceptance.copyForDuplicate(newIds);
       await projects.putProject(document);
       return true;
     } catch (error) {
@@ -58,7 +62,7 @@ export function useProjectActions(): ProjectActions {
 
     async copyProject(source, name) {
       const copy = duplicateProject(source, { name: suggestName(name), now: getNow(), createId });
-      if (!(await addProject(copy.document))) return null;
+      if (!(await addProject(copy.document, copy.newIds))) return null;
       await security.credentials.copyForDuplicate(copy.newIds).catch(feedback.showError);
       return copy;
     },

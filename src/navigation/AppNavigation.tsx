@@ -13,6 +13,7 @@ import { TrustPromptHost } from '../screens/certificates/TrustPromptHost';
 import { PinPromptHost } from '../screens/lock/PinPromptHost';
 import { useLockedNavigationState } from '../screens/lock/useLockedNavigationState';
 import { OrphanedReleaseSheet } from '../screens/panel/run/OrphanedReleaseSheet';
+import { AcceptanceHost } from '../screens/project-files/AcceptanceHost';
 import { UpgradeHost } from '../screens/upgrade/UpgradeHost';
 import { darkColors, lightColors } from '../theme/tokens';
 import { darkTheme, lightTheme, ThemeContext } from '../theme/useTheme';
@@ -43,6 +44,7 @@ export function AppNavigation(): ReactElement {
           <OverlayProvider>
             <RootStack />
             <SaveFailureBanner />
+            <AcceptanceHost />
             <ConfirmationHost />
             <OrphanedReleaseSheet />
             <TrustPromptHost />

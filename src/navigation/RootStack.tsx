@@ -1,6 +1,7 @@
 // The tabs, and the screens that open above them.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AccountScreen } from '../screens/account/AccountScreen';
 import { AlarmFormScreen } from '../screens/alarms/AlarmFormScreen';
 import { EventLogScreen } from '../screens/alarms/EventLogScreen';
 import { CertificatesScreen } from '../screens/certificates/CertificatesScreen';
@@ -9,6 +10,7 @@ import { LockGate } from '../screens/lock/LockGate';
 import { PanelScreen } from '../screens/panel/PanelScreen';
 import { ProjectScreen } from '../screens/project/ProjectScreen';
 import { TagImportScreen } from '../screens/tag-import/TagImportScreen';
+import { ProjectSyncScreen } from '../screens/sync/ProjectSyncScreen';
 import { BrowseTagsScreen } from '../screens/tags/browse/BrowseTagsScreen';
 import { TagFormScreen } from '../screens/tags/form/TagFormScreen';
 import { MainTabs } from './MainTabs';
@@ -26,6 +28,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Project" component={ProjectScreen} />
       {/* The swipe back of iOS would take a pan of the canvas. */}
       <Stack.Screen name="Panel" component={PanelScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="ProjectSync" component={ProjectSyncScreen} />
       <Stack.Screen name="ConnectionForm" component={ConnectionFormScreen} />
       <Stack.Screen name="TagForm" component={TagFormScreen} />
       <Stack.Screen name="ImportTags" component={TagImportScreen} />

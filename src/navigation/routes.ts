@@ -27,6 +27,8 @@ export type RootRoutes = {
   /** Without alarmId, a new alarm. */
   AlarmForm: { projectId: string; alarmId?: string };
   EventLog: { projectId: string };
+  Account: { returnsAfterSignIn: true } | undefined;
+  ProjectSync: { projectId: string };
   Certificates: undefined;
   ImportTags: { projectId: string; connectionId: string };
   BrowseTags: { projectId: string; connectionId: string };

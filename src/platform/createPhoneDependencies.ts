@@ -13,6 +13,7 @@ export function createPhoneDependencies(billing: AppDependencies['billing']): Ap
   return {
     ...portableDependencies,
     billing,
+    isHttpAllowed: false,
     createTransport: createNativeTransport,
     crypto: quickCrypto,
     secrets: secureSecretStore,

@@ -17,6 +17,7 @@ async function calculateSha256(bytes: Uint8Array): Promise<string> {
 
 export const portableDependencies = {
   appVersion: Constants.expoConfig?.version ?? '',
+  deviceName: (Constants.deviceName || 'Tagdeck').slice(0, 100),
   clock: systemClock,
   createId: () => randomUUID(),
   calculateSha256,

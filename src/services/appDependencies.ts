@@ -19,6 +19,10 @@ import type { CalculateSha256 } from './ImageLibrary';
 
 export interface AppDependencies {
   appVersion: string;
+  /** How the team server lists this device. */
+  deviceName: string;
+  /** Whether a team server's address may be http://. The release accepts only https://. */
+  isHttpAllowed: boolean;
   clock: Clock;
   createId: CreateId;
   calculateSha256: CalculateSha256;

@@ -9,7 +9,6 @@ import { resolveTagAddress } from '../drivers/registry';
 import { createExamples } from '../examples/createExamples';
 import type { Example } from '../examples/ExampleBuilder';
 import { selectLanguage } from '../locales/languages';
-import { createRuntime } from '../runtime/createRuntime';
 import type { EventLog } from '../runtime/eventLog';
 import type { Runtime } from '../runtime/runtime';
 import { createDeviceState } from '../storage/createDeviceState';
@@ -22,6 +21,7 @@ import { ProjectRepository } from '../storage/ProjectRepository';
 import { createFeedbackStore, type FeedbackStore } from '../stores/createFeedbackStore';
 import { createSettingsStore, type SettingsStore } from '../stores/createSettingsStore';
 import { ProjectsStore } from '../stores/ProjectsStore';
+import { createGuardedRuntime } from './acceptance/createGuardedRuntime';
 import type { AlarmSound } from './alarms/alarmSound';
 import type { AppDependencies } from './appDependencies';
 import { EntitlementService } from './billing/EntitlementService';
@@ -31,15 +31,19 @@ import type { OperatorLock } from './lock/OperatorLock';
 import type { ViewOnlyProjects } from './lock/ViewOnlyProjects';
 import { SecurityService } from './security/SecurityService';
 import { watchDeletedConnections } from './security/watchDeletedConnections';
+import { createSharingServices, type SharingServices } from './sync/createSharingServices';
 import { TrendHistory } from './trend-history/TrendHistory';
 
 export const PROJECT_DATABASE_NAME = 'projects.db';
 export const HISTORY_DATABASE_NAME = 'history.db';
 
-export interface AppServices extends Pick<
-  AppDependencies,
-  'appVersion' | 'clock' | 'createId' | 'fileExchange' | 'haptics' | 'isActive' | 'isOnline'
-> {
+export interface AppServices
+  extends
+    SharingServices,
+    Pick<
+      AppDependencies,
+      'appVersion' | 'clock' | 'createId' | 'fileExchange' | 'haptics' | 'isActive' | 'isOnline'
+    > {
   alarmSound: AlarmSound;
   deviceState: DeviceState;
   entitlements: EntitlementService;
@@ -57,13 +61,17 @@ export interface AppServices extends Pick<
   widgetClipboard: MutableObservable<WidgetClipboard | null>;
 }
 
-async function collectUsedImages(projects: ProjectsStore): Promise<Set<string> | null> {
+async function collectUsedImages(
+  projects: ProjectsStore,
+  { syncRecords }: SharingServices,
+): Promise<Set<string> | null> {
   await projects.loaded;
   // A project that this version cannot read may use any image.
   if (projects.store.getState().unreadableProjects.length > 0) return null;
-  return new Set(
-    projects.listDocuments().flatMap((document) => [...collectReferences(document).imageHashes]),
-  );
+  return new Set([
+    ...projects.listDocuments().flatMap((document) => [...collectReferences(document).imageHashes]),
+    ...syncRecords.listConflictImageHashes(),
+  ]);
 }
 
 export async function createAppServices(
@@ -105,7 +113,15 @@ export async function createAppServices(
 
   const { imageFiles, imagePicker, calculateSha256 } = dependencies;
   const images = new ImageLibrary(imageFiles, imagePicker, calculateSha256);
-  images.deleteUnusedImages(() => collectUsedImages(projects)).catch(console.warn);
+  const sharing = await createSharingServices({
+    ...dependencies,
+    deviceState,
+    entitlements,
+    images,
+    projects,
+    onError: feedback.showError,
+  });
+  images.deleteUnusedImages(() => collectUsedImages(projects, sharing)).catch(console.warn);
 
   const historyDatabase = new Database(await dependencies.openDatabase(HISTORY_DATABASE_NAME));
   await historyDatabase.migrate(HISTORY_MIGRATIONS);
@@ -145,7 +161,7 @@ export async function createAppServices(
     feedback.showError,
   );
 
-  const runtime = createRuntime({
+  const runtime = createGuardedRuntime(sharing.acceptance, {
     clock,
     createDriver: createDriverFactory({ clock, security, transport }),
     createId,
@@ -159,6 +175,7 @@ export async function createAppServices(
   isActive.subscribe(() => void (isActive.get() ? entitlements.refresh() : projects.flush()));
 
   return {
+    ...sharing,
     alarmSound: dependencies.alarmSound,
     appVersion,
     clock,

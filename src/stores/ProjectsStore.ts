@@ -99,9 +99,10 @@ export class ProjectsStore {
 
   /**
    * Stores a new project, or replaces one whole, and only then shows it. Returns its localRevision.
-   * It rejects, with nothing changed, if the project has unsaved edits or is unreadable.
+   * It rejects, with nothing changed, if the project has unsaved edits or is unreadable, or if
+   * assertReplaceable throws, which is called before and after the write.
    */
-  async putProject(document: ProjectDocument): Promise<number> {
+  async putProject(document: ProjectDocument, assertReplaceable?: () => void): Promise<number> {
     await this.loaded;
     return this.enqueue(async () => {
       const { id } = document.project;
@@ -109,6 +110,7 @@ export class ProjectsStore {
       if (unreadable) throw new ReasonError(`project ${id} is unreadable`, unreadable.reason);
       const storedDocument = this.storedDocuments.get(id);
       const assertNoUnsavedEdits = (): void => {
+        assertReplaceable?.();
         if (this.getDocument(id) === storedDocument) return;
         throw new ReasonError(`project ${id} has unsaved edits`, { key: 'projects.unsavedEdits' });
       };

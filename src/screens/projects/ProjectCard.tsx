@@ -9,8 +9,11 @@ import { findStartPanel } from '../../domain/documentQueries';
 import type { ProjectDocument } from '../../domain/projectDocument';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { spacing } from '../../theme/tokens';
+import { useReview } from '../project-files/useReview';
+import { useSync } from '../sync/useSync';
+import { ProjectBadges } from './ProjectBadges';
 
-const THUMBNAIL_HEIGHT = 176;
+const THUMBNAIL_HEIGHT = 222;
 const MAX_BADGE_COUNT = 2;
 
 interface ProjectCardProps {
@@ -26,6 +29,8 @@ export function ProjectCard({ document, ...cardProps }: ProjectCardProps): React
   const { project, panels, connections } = document;
   const protocols = [...new Set(connections.map(({ protocol }) => protocol))];
   const edited = t('projects.edited', { time: formatRelativeTime(project.updatedAt) });
+  const status = useSync((sync) => sync.getStatus(project.id));
+  const needsReview = useReview(document) !== null;
   return (
     <PanelCard
       {...cardProps}
@@ -35,6 +40,7 @@ export function ProjectCard({ document, ...cardProps }: ProjectCardProps): React
       title={project.name}
       subtitle={`${t('panels.count', { count: panels.length })} · ${edited}`}
       openLabel={t('projects.open', { name: project.name })}
+      cornerBadge={<ProjectBadges status={status} needsReview={needsReview} />}
       trailing={
         <View style={styles.badges}>
           {protocols.slice(0, MAX_BADGE_COUNT).map((protocol) => (

@@ -6,8 +6,11 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { NameSheet } from '../../components/NameSheet';
 import { renameProject } from '../../domain/documentEdits';
 import type { ProjectDocument } from '../../domain/projectDocument';
+import { useAppServices } from '../../hooks/useAppServices';
 import { useEditProject } from '../../hooks/useEditProject';
 import { useProjectActions } from '../../hooks/useProjectActions';
+import { useReview } from '../project-files/useReview';
+import { useSync } from '../sync/useSync';
 
 interface ProjectMenuProps {
   document: ProjectDocument;
@@ -20,6 +23,9 @@ export function ProjectMenu({ document, onClose }: ProjectMenuProps): ReactEleme
   const navigation = useNavigation();
   const editProject = useEditProject(projectId);
   const { copyProject, deleteProject } = useProjectActions();
+  const { acceptance, feedback, projectFiles } = useAppServices();
+  const status = useSync((sync) => sync.getStatus(projectId));
+  const review = useReview(document);
   const [isRenaming, setIsRenaming] = useState(false);
 
   if (isRenaming) {
@@ -41,6 +47,11 @@ export function ProjectMenu({ document, onClose }: ProjectMenuProps): ReactEleme
       title={name}
       onClose={onClose}
       items={[
+        review !== null && {
+          icon: 'fact-check',
+          title: t('projectFiles.review.menuItem'),
+          onPress: () => acceptance.promptedProjectId.set(projectId),
+        },
         document.panels.length > 0 && {
           icon: 'play-arrow',
           title: t('actions.run'),
@@ -56,6 +67,17 @@ export function ProjectMenu({ document, onClose }: ProjectMenuProps): ReactEleme
           icon: 'content-copy',
           title: t('actions.duplicate'),
           onPress: () => copyProject(document, t('projects.copyName', { name })),
+        },
+        {
+          icon: 'ios-share',
+          title: t('projectFiles.export'),
+          onPress: () => void projectFiles.exportProject(document).catch(feedback.showError),
+        },
+        {
+          icon: 'cloud-queue',
+          title: t('sync.title'),
+          subtitle: t(`sync.statuses.${status}.label`),
+          onPress: () => navigation.navigate('ProjectSync', { projectId }),
         },
         {
           icon: 'delete-outline',

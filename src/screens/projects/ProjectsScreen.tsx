@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button';
 import { CardGrid } from '../../components/CardGrid';
+import { CardSection } from '../../components/CardSection';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/fields/SearchField';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -19,11 +20,15 @@ import { TopBar } from '../../components/TopBar';
 import { filterByQuery } from '../../domain/filterByQuery';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
+import { useObservable } from '../../hooks/useObservable';
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { useTierGuard } from '../../hooks/useTierGuard';
 import { spacing } from '../../theme/tokens';
+import { ImportButton } from '../project-files/ImportButton';
+import { ServerProjectRow } from '../sync/ServerProjectRow';
 import { ProjectCard } from './ProjectCard';
 import { ProjectMenu } from './ProjectMenu';
+import { SyncAlerts } from './SyncAlerts';
 import { UnreadableProjectCard } from './UnreadableProjectCard';
 
 const MIN_CARD_WIDTH = 300;
@@ -31,7 +36,7 @@ const MIN_CARD_WIDTH = 300;
 export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { projects } = useAppServices();
+  const { projects, sync, syncRecords } = useAppServices();
   const { createProject, suggestName } = useProjectActions();
   const requestAccess = useTierGuard();
   const [isLoading, unreadableProjects] = useStore(
@@ -39,6 +44,8 @@ export function ProjectsScreen(): ReactElement {
     useShallow((state) => [state.isLoading, state.unreadableProjects] as const),
   );
   const documentsById = useFocusedStore(projects.store, (state) => state.documents);
+  const server = useObservable(sync.server);
+  const conflicts = useObservable(syncRecords.conflicts.records);
   const [query, setQuery] = useState<string | null>(null);
   const [isNaming, setIsNaming] = useState(false);
   const [menuProjectId, setMenuProjectId] = useState('');
@@ -47,7 +54,20 @@ export function ProjectsScreen(): ReactElement {
     .filter(({ project }) => !project.isExample)
     .sort((left, right) => right.project.updatedAt.localeCompare(left.project.updatedAt));
   const matches = filterByQuery(documents, query ?? '', ({ project }) => [project.name]);
-  const isEmpty = !isLoading && documents.length + unreadableProjects.length === 0;
+  const serverOnlyProjects = filterByQuery(
+    (isLoading ? [] : (server.projects ?? [])).filter(
+      ({ id }) => !documentsById[id] && !unreadableProjects.some((project) => project.id === id),
+    ),
+    query ?? '',
+    ({ name }) => [name],
+  );
+  const conflictingProjects = documents
+    .map(({ project }) => project)
+    .filter(({ id }) => conflicts.has(id) && sync.getStatus(id) === 'Conflict');
+  const hasAlerts =
+    server.outage !== null || conflictingProjects.length + server.invitations.length > 0;
+  const itemCount = documents.length + unreadableProjects.length + serverOnlyProjects.length;
+  const isEmpty = !isLoading && itemCount === 0 && !hasAlerts;
   const menuDocument = documentsById[menuProjectId];
 
   async function startNewProject(): Promise<void> {
@@ -71,7 +91,19 @@ export function ProjectsScreen(): ReactElement {
   );
 
   return (
-    <Screen topBar={<TopBar title={t('app.tabs.Projects')} actions={searchButton} />}>
+    <Screen
+      topBar={
+        <TopBar
+          title={t('app.tabs.Projects')}
+          actions={
+            <>
+              {searchButton}
+              <ImportButton />
+            </>
+          }
+        />
+      }
+    >
       {query !== null && (
         <View style={styles.search}>
           <SearchField autoFocus label={t('projects.search')} value={query} onChange={setQuery} />
@@ -90,7 +122,7 @@ export function ProjectsScreen(): ReactElement {
             onPress={() => navigation.navigate('Tabs', { screen: 'Examples' })}
           />
         </EmptyState>
-      ) : query && matches.length === 0 ? (
+      ) : query && matches.length + serverOnlyProjects.length === 0 ? (
         <NoMatchState query={query} />
       ) : (
         <CardGrid
@@ -105,12 +137,25 @@ export function ProjectsScreen(): ReactElement {
               onOpenMenu={() => setMenuProjectId(document.project.id)}
             />
           )}
+          header={
+            hasAlerts && <SyncAlerts server={server} conflictingProjects={conflictingProjects} />
+          }
           footer={
             <View style={styles.footer}>
               {isLoading && <Skeleton blockCount={2} blockHeight={236} />}
               {unreadableProjects.map((project) => (
                 <UnreadableProjectCard key={project.id} project={project} />
               ))}
+              {serverOnlyProjects.length > 0 && (
+                <CardSection
+                  title={t('sync.server.projects')}
+                  footnote={t('sync.server.projectsHelp')}
+                >
+                  {serverOnlyProjects.map((summary) => (
+                    <ServerProjectRow key={summary.id} summary={summary} />
+                  ))}
+                </CardSection>
+              )}
             </View>
           }
         />

@@ -14,6 +14,7 @@ import { TopBar } from '../../components/TopBar';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useTier } from '../../hooks/useTierGuard';
 import { LANGUAGE_CODES, LANGUAGES } from '../../locales/languages';
+import { AccountRow } from '../account/AccountRow';
 
 const POLL_INTERVALS_MS = [100, 250, 500, 1000, 2000, 5000, 10_000];
 
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactElement {
             value={t(`billing.tiers.${tier}`)}
             onPress={() => entitlements.openUpgrade(null)}
           />
+          <AccountRow />
         </CardSection>
 
         <CardSection title={t('settings.sections.appearance')}>

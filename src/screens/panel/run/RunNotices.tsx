@@ -9,6 +9,9 @@ import { useObservable } from '../../../hooks/useObservable';
 import type { RuntimeSession } from '../../../runtime/runtimeSession';
 import { spacing } from '../../../theme/tokens';
 import { createThemedStyles } from '../../../theme/useTheme';
+import { useReviewAction } from '../../project-files/useReviewAction';
+import { UpdateNotice } from '../../sync/UpdateNotice';
+import { useSync } from '../../sync/useSync';
 
 interface RunNoticesProps {
   session: RuntimeSession;
@@ -20,10 +23,13 @@ export function RunNotices({ session, isPanelEmpty }: RunNoticesProps): ReactEle
   const formatMessage = useFormatMessage();
   const { left, right, bottom } = useSafeAreaInsets();
   const styles = useStyles();
+  const hasUpdate = useSync((sync) => sync.getStatus(session.projectId) === 'UpdateAvailable');
+  const reviewAction = useReviewAction(session);
   const releases = useObservable(session.unconfirmedReleases);
   const writeBlock = useObservable(session.writeBlock);
   const hasStorageFault = useObservable(session.hasStorageFault);
-  if (releases.length === 0 && !writeBlock && !hasStorageFault && !isPanelEmpty) return null;
+  const hasNotice = writeBlock || hasStorageFault || hasUpdate || isPanelEmpty;
+  if (releases.length === 0 && !hasNotice) return null;
   const tagNames = [...new Set(releases.map(({ tagName }) => tagName))];
   return (
     <View style={[styles.bar, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
@@ -37,7 +43,15 @@ export function RunNotices({ session, isPanelEmpty }: RunNoticesProps): ReactEle
           />
         )}
         {hasStorageFault && <Notice tone="danger" icon="error" text={t('alarms.storageFault')} />}
-        {writeBlock && <Notice tone="warning" icon="lock" text={formatMessage(writeBlock)} />}
+        {writeBlock && (
+          <Notice
+            tone="warning"
+            icon="lock"
+            text={formatMessage(writeBlock)}
+            action={reviewAction}
+          />
+        )}
+        {hasUpdate && <UpdateNotice />}
         {isPanelEmpty && <Notice icon="info" text={t('run.emptyPanel')} />}
       </View>
     </View>
