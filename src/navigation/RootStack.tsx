@@ -13,6 +13,7 @@ import { TagImportScreen } from '../screens/tag-import/TagImportScreen';
 import { ProjectSyncScreen } from '../screens/sync/ProjectSyncScreen';
 import { BrowseTagsScreen } from '../screens/tags/browse/BrowseTagsScreen';
 import { TagFormScreen } from '../screens/tags/form/TagFormScreen';
+import { TrendScreen } from '../screens/trends/TrendScreen';
 import { MainTabs } from './MainTabs';
 import type { RootRoutes } from './routes';
 
@@ -30,6 +31,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Panel" component={PanelScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="ProjectSync" component={ProjectSyncScreen} />
+      <Stack.Screen name="Trend" component={TrendScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="ConnectionForm" component={ConnectionFormScreen} />
       <Stack.Screen name="TagForm" component={TagFormScreen} />
       <Stack.Screen name="ImportTags" component={TagImportScreen} />

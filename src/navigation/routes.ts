@@ -35,7 +35,7 @@ export type RootRoutes = {
 };
 
 /** The screens of its own project that a locked Runtime may show. Any other asks for the PIN. */
-export const OPERATOR_ROUTES: readonly (keyof RootRoutes)[] = ['Panel', 'EventLog'];
+export const OPERATOR_ROUTES: readonly (keyof RootRoutes)[] = ['Panel', 'EventLog', 'Trend'];
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

@@ -15,6 +15,7 @@ import { useAppServices } from '../../hooks/useAppServices';
 import { useTier } from '../../hooks/useTierGuard';
 import { LANGUAGE_CODES, LANGUAGES } from '../../locales/languages';
 import { AccountRow } from '../account/AccountRow';
+import { TrendHistorySettings } from '../trends/TrendHistorySettings';
 
 const POLL_INTERVALS_MS = [100, 250, 500, 1000, 2000, 5000, 10_000];
 
@@ -102,6 +103,8 @@ export function SettingsScreen(): ReactElement {
             />
           )}
         </CardSection>
+
+        <TrendHistorySettings />
 
         <CardSection title={t('settings.sections.about')} footnote={t('settings.safety')}>
           <ListRow icon="info" title={t('settings.version')} value={appVersion} />
