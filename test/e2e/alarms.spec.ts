@@ -213,6 +213,21 @@ test.describe('guards', () => {
     ]);
   });
 
+  test('leaving the foreground cancels an open confirmation', async ({ app, canvas, server }) => {
+    const button = buildStartButton({ requiresConfirmation: true });
+    await runProject(app, buildProject(server.port, [button]));
+    await canvas.tap(button);
+    await expect(app.find('button', 'Write')).toBeEnabled();
+    await app.setActive(false);
+    await expect(app.findText('Nothing was written')).toBeVisible();
+    await app.setActive(true);
+    await expect(app.find('button', 'Write')).toBeHidden();
+    await findBell(app).tap();
+    await app.tap('History', 'radio');
+    await expect(app.findText('In the background since')).toBeVisible();
+    expect(server.coils[MOTOR_COIL]).toBe(false);
+  });
+
   test('an interlock says why it refuses, then permits', async ({ app, canvas, server }) => {
     const button = buildStartButton({}, { enable: 'fan' });
     await runProject(app, buildProject(server.port, [button]));

@@ -138,6 +138,8 @@ test('the switch survives a relaunch, which opens no socket', async ({
   await app.openProject('Test rig');
   await app.tap('Run');
   await expect(app.find('button', 'Simulation: Main PLC. Set values')).toBeVisible();
+  // The banner pushes no part of the panel off the screen.
+  await expect(page.getByTestId('panel-frame')).toBeInViewport({ ratio: 0.99 });
   await expect(findWidget(app, 'Heat: 0.0 °C')).toBeVisible();
   expect(preview.bridge.getRequestCount()).toBe(requestCount);
 });

@@ -55,6 +55,7 @@ export const alarms = {
     acknowledgeAll: 'Acknowledge all',
     acknowledged: 'Acknowledged',
     returned: 'Back to normal',
+    hint: 'Tap an alarm to shelve it or go to its widget.',
     silence: 'Silence',
     shelve: 'Shelve',
     shelveHelp: 'It stays silent and unmarked for the time that you choose.',

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
@@ -57,6 +58,11 @@ export function ActiveAlarmList(props: ActiveAlarmListProps): ReactElement {
           renderItem={({ item }) => (
             <ActiveAlarmCard entry={item} alarms={alarms} onOpenMenu={setMenuEntryId} />
           )}
+          ListFooterComponent={
+            <AppText variant="caption" color="secondaryText" style={styles.hint}>
+              {t('alarms.active.hint')}
+            </AppText>
+          }
           contentContainerStyle={styles.content}
         />
       </View>
@@ -98,5 +104,6 @@ export function ActiveAlarmList(props: ActiveAlarmListProps): ReactElement {
 const styles = StyleSheet.create({
   list: { flex: 1, marginTop: spacing.md },
   content: { paddingHorizontal: spacing.lg },
+  hint: { textAlign: 'center' },
   actions: { padding: spacing.lg, paddingTop: spacing.md },
 });

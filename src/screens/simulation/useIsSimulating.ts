@@ -1,11 +1,11 @@
-// The Simulate switch of a connection.
+// Whether the Simulate switch of any of the given connections is on.
 import { useCallback, useSyncExternalStore } from 'react';
 import { useAppServices } from '../../hooks/useAppServices';
 
-export function useIsSimulating(projectId: string, connectionId: string): boolean {
+export function useIsSimulating(projectId: string, ...connectionIds: string[]): boolean {
   const { simulation } = useAppServices().runtime;
   return useSyncExternalStore(
     useCallback((listener: () => void) => simulation.subscribe(listener), [simulation]),
-    () => simulation.isSimulating(projectId, connectionId),
+    () => connectionIds.some((connectionId) => simulation.isSimulating(projectId, connectionId)),
   );
 }

@@ -1,5 +1,5 @@
 // The events that match a filter, as CSV, oldest first.
-import { format } from 'date-fns/format';
+import { formatRFC3339 } from 'date-fns/formatRFC3339';
 import type { EventLog, LogFilter } from '../../runtime/eventLog';
 import { formatCsv, type CsvCell } from '../csv/formatCsv';
 import type { TextFormatter } from './alarmTexts';
@@ -22,7 +22,7 @@ const COLUMNS = [
 ];
 
 function formatTimestamp(timeMs: number): string {
-  return format(timeMs, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+  return formatRFC3339(timeMs, { fractionDigits: 3 });
 }
 
 /** Null if no event matches. */

@@ -33,7 +33,7 @@ export function ConnectionBanner({ session }: { session: RuntimeSession }): Reac
           <AppText
             variant="label"
             color="onTopBar"
-            numberOfLines={2}
+            numberOfLines={otherProblemCount > 0 ? 2 : 3}
             maxFontSizeMultiplier={1.3}
             style={styles.status}
           >

@@ -1,24 +1,24 @@
 // Run mode: the session, its live data, and what surrounds the canvas while a panel runs.
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useCopyExample } from '../../../hooks/useCopyExample';
 import { useSetting } from '../../../hooks/useSetting';
 import type { Widget } from '../../../widgets/definitions';
 import type { LiveWidgetData } from '../../../widgets/WidgetDataSource';
-import { useIsLocked } from '../../lock/useIsLocked';
 import { SimulationBanner } from '../../simulation/SimulationBanner';
 import type { PanelModeContext, PanelModeSlots } from '../panelMode';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ControlSheets } from './ControlSheets';
 import { createLiveWidgetData } from './createLiveWidgetData';
+import { DesignButton } from './DesignButton';
 import { KeepAwake } from './KeepAwake';
 import { RunHeader } from './RunHeader';
 import { RunNotices } from './RunNotices';
 import { startControlTouch } from './startControlTouch';
 import { useControlCommands } from './useControlCommands';
+import { useFitAroundBanners } from './useFitAroundBanners';
 import { useRunAlarms } from './useRunAlarms';
 import { useRunMenu } from './useRunMenu';
 import { useRuntimeSession } from './useRuntimeSession';
@@ -39,7 +39,7 @@ export function useRunMode(context: PanelModeContext): RunMode {
   const session = useRuntimeSession(document, panel.id, isActive);
   const commands = useControlCommands(session, context);
   useWriteBlock(session, document);
-  const isLocked = useIsLocked();
+  useFitAroundBanners(context);
   const menu = useRunMenu(context);
   const alarms = useRunAlarms(session, context);
   const [statuses] = useState(() => new WidgetStatuses());
@@ -50,7 +50,7 @@ export function useRunMode(context: PanelModeContext): RunMode {
   const activateWidget = useMemo(() => commands?.activate.bind(commands), [commands]);
 
   async function openDesigner(): Promise<void> {
-    if (isLocked && !(await operatorLock.authorize('unlock'))) return;
+    if (!(await operatorLock.authorize('unlock'))) return;
     if (!document.project.isExample) return context.toggleMode();
     const isConfirmed = await feedback.confirm({
       title: t('run.example.title'),
@@ -71,12 +71,7 @@ export function useRunMode(context: PanelModeContext): RunMode {
         >
           <IconButton isOnTopBar icon="menu" label={t('lock.menu.title')} onPress={menu.openMenu} />
           {alarms.bell}
-          <Button
-            variant="topBar"
-            icon={isLocked ? 'lock' : 'edit'}
-            label={t('run.design')}
-            onPress={() => void openDesigner()}
-          />
+          <DesignButton onPress={() => void openDesigner()} />
         </RunHeader>
         {session && (
           <SimulationBanner connections={session.connections} onPress={menu.openSimulation} />

@@ -1,4 +1,4 @@
-// The one place that blocks a session's writes, so that no reason overwrites another.
+// Blocks a session's writes while its project is view-only.
 import { useLayoutEffect } from 'react';
 import type { Message } from '../../../domain/message';
 import type { ProjectDocument } from '../../../domain/projectDocument';
