@@ -35,6 +35,7 @@ export async function startTestPanel(
     haptics: { play: () => undefined },
     showMessage: ({ key }) => messageKeys.push(key),
     openPanel: (panelId) => openedPanelIds.push(panelId),
+    openTrend: () => undefined,
   });
   const router = new TouchRouter(clock, () => undefined);
   router.setTouchHandler((touch) =>

@@ -47,6 +47,7 @@ export interface ControlOutputs {
   /** subject names the tag that message is about. */
   showMessage(message: Message, subject?: string): void;
   openPanel(panelId: string): void;
+  openTrend(widgetId: string): void;
 }
 
 export class ControlCommands {
@@ -95,6 +96,7 @@ export class ControlCommands {
     const action = this.resolveAction(widget, point);
     if (!action || action.kind === 'openTrend') {
       this.explainQuality(widget);
+      if (action) this.outputs.openTrend(widget.id);
     } else if (action.kind === 'refuse') {
       if (!this.explainQuality(widget)) this.refuse(action.reason);
     } else if (action.kind === 'navigate') {

@@ -1,5 +1,6 @@
 // Connects the controls of a running panel to haptics, toasts and navigation, and reports how each
 // write ended.
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { indexTags } from '../../../domain/documentQueries';
@@ -15,6 +16,7 @@ export function useControlCommands(
   { document: { connections }, panel, openPanel }: PanelModeContext,
 ): ControlCommands | null {
   const { i18n } = useTranslation();
+  const navigation = useNavigation();
   const { clock, feedback, haptics, isActive } = useAppServices();
 
   const formatText = useMemo(
@@ -30,10 +32,12 @@ export function useControlCommands(
       new ControlCommands(session, clock, indexTags(connections), {
         haptics,
         openPanel,
+        openTrend: (widgetId) =>
+          navigation.navigate('Trend', { projectId: session.projectId, widgetId }),
         showMessage: (message, subject) =>
           feedback.showToast(formatText(message, subject), 'warning'),
       }),
-    [clock, connections, feedback, formatText, haptics, openPanel, session],
+    [clock, connections, feedback, formatText, haptics, navigation, openPanel, session],
   );
 
   useEffect(

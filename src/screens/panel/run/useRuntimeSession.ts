@@ -12,17 +12,21 @@ export function useRuntimeSession(
   panelId: string,
   isRunning: boolean,
 ): RuntimeSession | null {
-  const { runtime } = useAppServices();
+  const { runtime, trendHistory } = useAppServices();
   const [currentSession] = useState(() => createObservable<RuntimeSession | null>(null));
-  const startSession = useEffectEvent(() => runtime.startSession(document, { panelId }));
+  const startSession = useEffectEvent(() => {
+    const session = runtime.startSession(document, { panelId });
+    return { session, stopRecording: trendHistory.attachSession(session, document.project) };
+  });
 
   useLayoutEffect(() => {
     if (!isRunning) return;
-    const session = startSession();
+    const { session, stopRecording } = startSession();
     currentSession.set(session);
     return () => {
       currentSession.set(null);
       void session.stop();
+      stopRecording();
     };
   }, [currentSession, isRunning]);
   useLayoutEffect(() => currentSession.get()?.setDocument(document), [currentSession, document]);
