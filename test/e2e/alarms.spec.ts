@@ -327,11 +327,14 @@ test.describe('operator lock', () => {
     await expect(app.find('dialog', 'Enter the PIN')).toBeVisible();
   });
 
-  test('the event log opens, and leads back to the panel', async ({ app }) => {
+  test('the event log opens, and its export needs the PIN', async ({ app }) => {
     await findBell(app).tap();
     await app.tap('History', 'radio');
     await app.tap('Filter and export');
     await expect(app.find('heading', 'Event log')).toBeVisible();
+    await app.tap('Export as CSV');
+    await expect(app.find('dialog', 'Enter the PIN')).toBeVisible();
+    await closeSheet(app);
     await app.tap('Back');
     await expect(findBell(app)).toBeVisible();
   });

@@ -33,7 +33,7 @@ export const lock = {
   prompt: {
     title: 'Enter the PIN',
     unlock: 'The PIN unlocks Runtime.',
-    changeOption: 'This change needs the PIN. Runtime stays locked.',
+    changeOption: 'This needs the PIN. Runtime stays locked.',
     trustCertificate: 'Trusting a certificate needs the PIN. Runtime stays locked.',
     unlockAction: 'Unlock',
     continueAction: 'Continue',

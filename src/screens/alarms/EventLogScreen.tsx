@@ -35,7 +35,7 @@ export function EventLogScreen({ route, navigation }: ScreenProps<'EventLog'>): 
   const { projectId } = route.params;
   const formatter = useTextFormatter();
   const { t } = formatter;
-  const { clock, eventLog, feedback, fileExchange } = useAppServices();
+  const { clock, eventLog, feedback, fileExchange, operatorLock } = useAppServices();
   const projectName = useProjectDocument(projectId)?.project.name;
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<Category>('all');
@@ -50,6 +50,8 @@ export function EventLogScreen({ route, navigation }: ScreenProps<'EventLog'>): 
   }, [category, clock, period, text]);
 
   async function shareCsv(): Promise<void> {
+    // The share sheet leads to other apps.
+    if (!(await operatorLock.authorize('changeOption'))) return;
     const csv = await createEventCsv(eventLog, projectId, filter, formatter);
     if (csv === null) return feedback.showToast(t('alarms.log.nothingToExport'));
     const fileName = `events-${format(clock.getWallMs(), 'yyyy-MM-dd-HHmm')}.csv`;
