@@ -4,7 +4,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import type { Connection, Protocol } from '../src/domain/connection';
 import { systemClock } from '../src/platform/systemClock';
 import type { PickedFile } from '../src/services/devicePorts';
-import type { ImportOptions } from '../src/services/tag-import/importModel';
+import type { ImportOptions } from '../src/services/tag-import/importSource';
 import { suggestOptions } from '../src/services/tag-import/importOptions';
 import { ImportTask } from '../src/services/tag-import/ImportTask';
 import { openFiles } from '../src/services/tag-import/openFiles';
@@ -64,7 +64,7 @@ export async function importFiles(...parameters: Parameters<typeof planFiles>) {
   };
 }
 
-/** The TIA Portal sample with other rows. */
+/** The sample workbook with other rows. */
 export function buildWorkbook(rows: readonly string[][]): Uint8Array {
   const formatCell = (text: string, columnIndex: number, rowNumber: number): string =>
     `<c r="${String.fromCharCode(65 + columnIndex)}${rowNumber}" t="inlineStr"><is><t>${text.replace(/</g, '&lt;')}</t></is></c>`;

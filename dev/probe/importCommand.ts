@@ -9,7 +9,9 @@ import { createI18n } from '../../src/locales/createI18n';
 import { formatMessage } from '../../src/locales/formatMessage';
 import { systemClock } from '../../src/platform/systemClock';
 import type { PickedFile } from '../../src/services/devicePorts';
-import type { ImportOptions, TagDraft } from '../../src/services/tag-import/importModel';
+import { TEXT_ENCODINGS } from '../../src/services/tag-import/files/decodeText';
+import type { TagDraft } from '../../src/services/tag-import/importModel';
+import type { ImportOptions } from '../../src/services/tag-import/importSource';
 import { ImportTask } from '../../src/services/tag-import/ImportTask';
 import { listRows } from '../../src/services/tag-import/listRows';
 import { openFiles, type OpenedFiles } from '../../src/services/tag-import/openFiles';
@@ -33,6 +35,7 @@ const flagsSchema = z.object({
   table: z.enum(['hr', 'ir', 'coil', 'di']).optional(),
   'data-type': z.enum(DATA_TYPES).optional(),
   plc: z.string().optional(),
+  encoding: z.enum(TEXT_ENCODINGS).optional(),
 });
 type Flags = z.infer<typeof flagsSchema>;
 
@@ -106,7 +109,12 @@ async function runImport(paths: string[], flags: Flags): Promise<ProbeResult> {
   const i18n = createI18n();
   const task = new ImportTask(systemClock);
   try {
-    const opened = await openFiles(await Promise.all(paths.map(pickFile)), undefined, task);
+    const opened = await openFiles(
+      await Promise.all(paths.map(pickFile)),
+      undefined,
+      task,
+      flags.encoding,
+    );
     const { entries } = await opened.readContent(createOptions(opened, flags), task);
     const rows = await listRows(entries, opened.protocol, PROBE_EXPANSION, task);
     const tags = rows.flatMap((row) => (row.kind === 'tag' ? [describeTag(row.tag)] : []));

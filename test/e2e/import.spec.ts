@@ -129,6 +129,18 @@ test('a large array opens by range, and a selection past the limit says how many
   await expect(app.find('button', 'Import 1000 tags')).toBeDisabled();
 });
 
+test('the code page of a file can be changed', async ({ app }) => {
+  await openTags(app, OFFLINE_S7);
+  await app.tap('Import tags');
+  await chooseFiles(app, {
+    'symbols.asc': await readFile(`${FIXTURE_DIRECTORY}/step7-symbols.asc`),
+  });
+  await app.select('Text encoding', 'Cyrillic');
+  await expect(app.find('button', 'Text encoding, Cyrillic')).toBeVisible();
+  await app.tap('Preview');
+  await expect(app.findText('Band lдuft')).toBeVisible();
+});
+
 test('a file for another protocol is refused with the cause', async ({ app }) => {
   await openTags(app, { port: 1 });
   await app.tap('Import tags');

@@ -50,6 +50,19 @@ export const tagImport = {
     incomplete: 'Answer the marked questions first.',
     plcName: 'Which PLC is this connection?',
     plcNameHelp: 'The file has tags for several HMI connections.',
+    encoding: 'Text encoding',
+    encodingHelp: 'Change it if names or comments look garbled in the preview.',
+    encodings: {
+      'utf-8': 'Unicode (UTF-8)',
+      'windows-1252': 'Western European',
+      'windows-1250': 'Central European',
+      'windows-1251': 'Cyrillic',
+      'windows-1253': 'Greek',
+      'windows-1254': 'Turkish',
+      gbk: 'Chinese, simplified',
+      big5: 'Chinese, traditional',
+      shift_jis: 'Japanese',
+    },
     sheet: 'Sheet',
     columns: 'Columns',
     column: 'Column {{number}}',
@@ -90,7 +103,7 @@ export const tagImport = {
     scaleModes: { multiply: 'Multiplies', divide: 'Divides' },
     scaleExample: '{{name}}: a raw {{raw}} shows as {{value}}',
     byteOrder: 'Byte order',
-    byteOrderHelp: 'If 32-bit values look absurd afterwards, try the low word first.',
+    byteOrderHelp: 'Of 32-bit and 64-bit values. Tags from an earlier import keep theirs.',
     byteOrders: {
       ABCD: 'ABCD, high word first',
       CDAB: 'CDAB, low word first',
@@ -150,6 +163,7 @@ export const tagImport = {
       'This workbook unpacks to more than {{limit}} MB. Save the sheet with the tags as CSV.',
     workbook:
       'This workbook can’t be read. Save it as .xlsx without a password, or as CSV, and try again.',
+    empty: '{{fileName}} is empty. Export it again.',
     unknownFormat: '{{fileName}} is not a tag list that Tagdeck knows. Check the list of formats.',
     otherProtocol:
       'This file is for {{actual}}, but the connection is {{expected}}. Import it into a connection of that type.',
@@ -186,6 +200,7 @@ export const tagImport = {
     twoScales: 'The unit and the scale column give different scales.',
     scaling: 'Only linear scaling can be imported, not “{{scaling}}”.',
     kepwareAddress: 'Tagdeck can’t read {{text}} as {{dataType}}.',
+    arrayWithElements: 'The file lists the elements of this array in their own rows.',
     constant: 'This is a constant, which has no address.',
     block: 'This is a block, not a value.',
     peripheral:

@@ -49,6 +49,8 @@ export function ImportFlow({ projectId, connection }: ImportFlowProps): ReactEle
       )}
       {step.name === 'options' && (
         <OptionsStep
+          key={step.files.encoding}
+          onChangeEncoding={flow.changeEncoding}
           files={step.files}
           initialOptions={step.options}
           progressBar={progressBar}

@@ -7,9 +7,9 @@ import { SelectField } from '../../components/fields/SelectField';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
 import { BYTE_ORDERS } from '../../domain/dataType';
-import { useAppServices } from '../../hooks/useAppServices';
 import { useFormatMessage } from '../../hooks/useFormatMessage';
-import type { ImportOptions } from '../../services/tag-import/importModel';
+import { TEXT_ENCODINGS, type TextEncoding } from '../../services/tag-import/files/decodeText';
+import type { ImportOptions } from '../../services/tag-import/importSource';
 import { findDbNumberProblem, suggestSheetOptions } from '../../services/tag-import/importOptions';
 import type { OpenedFiles } from '../../services/tag-import/openFiles';
 import { listTableQuestions } from '../../services/tag-import/table/tableOptions';
@@ -20,6 +20,7 @@ interface OptionsStepProps {
   files: OpenedFiles;
   initialOptions: ImportOptions;
   progressBar: ReactNode;
+  onChangeEncoding(encoding: TextEncoding): void;
   onSubmit(options: ImportOptions): void;
 }
 
@@ -27,10 +28,10 @@ export function OptionsStep({
   files,
   initialOptions,
   progressBar,
+  onChangeEncoding,
   onSubmit,
 }: OptionsStepProps): ReactElement {
   const { t } = useTranslation();
-  const { feedback } = useAppServices();
   const formatMessage = useFormatMessage();
   const [options, setOptions] = useState(initialOptions);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -53,26 +54,29 @@ export function OptionsStep({
 
   const lacksAddress = tableOptions !== undefined && tableOptions.mapping.address === undefined;
   const lacksPlc = plcNames !== undefined && options.plcName === undefined;
-  function submitOptions(): void {
-    setIsSubmitted(true);
-    const isIncomplete =
-      lacksAddress ||
-      lacksPlc ||
-      blockNames.some((name) => findDbNumberProblem(name, options)) ||
-      questions.some((question) => tableOptions?.[question] === undefined);
-    if (isIncomplete) feedback.showToast(t('tagImport.options.incomplete'), 'warning');
-    else onSubmit(options);
-  }
+  const isIncomplete =
+    lacksAddress ||
+    lacksPlc ||
+    blockNames.some((name) => findDbNumberProblem(name, options)) ||
+    questions.some((question) => tableOptions?.[question] === undefined);
 
+  // The unanswered question can be out of view.
+  const actions = (
+    <>
+      {isSubmitted && isIncomplete && (
+        <Notice tone="danger" text={t('tagImport.options.incomplete')} />
+      )}
+      <Button
+        label={t('tagImport.options.preview')}
+        onPress={() => (isIncomplete ? setIsSubmitted(true) : onSubmit(options))}
+      />
+    </>
+  );
   const dbNumberHelp = t(
     blockNames.length > 1 ? 'tagImport.options.dbNumberOptional' : 'tagImport.options.dbNumberHelp',
   );
   return (
-    <ScrollBody
-      footer={
-        progressBar || <Button label={t('tagImport.options.preview')} onPress={submitOptions} />
-      }
-    >
+    <ScrollBody footer={progressBar || actions}>
       {lacksAddress ? (
         <Notice tone="warning" icon="view-column" text={t('tagImport.options.addressRequired')} />
       ) : (
@@ -80,6 +84,18 @@ export function OptionsStep({
           icon="description"
           title={files.formats.map((format) => t(`tagImport.formats.${format}`)).join(', ')}
           text={t('tagImport.options.introduction')}
+        />
+      )}
+      {files.encoding && (
+        <SelectField
+          label={t('tagImport.options.encoding')}
+          help={t('tagImport.options.encodingHelp')}
+          options={TEXT_ENCODINGS.map((value) => ({
+            value,
+            label: t(`tagImport.options.encodings.${value}`),
+          }))}
+          value={files.encoding}
+          onChange={onChangeEncoding}
         />
       )}
       {blockNames.map((name, index) => {

@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { Protocol } from '../../domain/connection';
-import type { FormatId } from '../../services/tag-import/importModel';
+import type { FormatId } from '../../services/tag-import/importSource';
 import { MAX_FILE_MEGABYTES } from '../../services/tag-import/openFiles';
 import { spacing } from '../../theme/tokens';
 

@@ -17,7 +17,12 @@ import type { ImportDecision } from '../../services/tag-import/applyImport';
 import type { ImportPlan } from '../../services/tag-import/planImport';
 import { spacing } from '../../theme/tokens';
 import { PreviewActions } from './PreviewActions';
-import { listPreviewItems, PREVIEW_SECTIONS, type PreviewItem } from './previewItems';
+import {
+  listPreviewItems,
+  PREVIEW_SECTIONS,
+  type PreviewItem,
+  type PreviewSection,
+} from './previewItems';
 import { PreviewRow } from './PreviewRow';
 
 interface PreviewStepProps {
@@ -42,17 +47,11 @@ export function PreviewStep({
   const { t } = useTranslation();
   const itemsBySection = useMemo(() => listPreviewItems(plan), [plan]);
   const sections = PREVIEW_SECTIONS.filter((name) => itemsBySection[name].length > 0);
-  const [chosenSection, setChosenSection] = useState(sections[0]);
-  const section = sections.find((name) => name === chosenSection) ?? sections[0];
+  const [section, setSection] = useState<PreviewSection>(sections[0] ?? 'new');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const items = useMemo(
-    () =>
-      filterByQuery(
-        section ? itemsBySection[section] : [],
-        deferredQuery,
-        (item) => item.searchTexts,
-      ),
+    () => filterByQuery(itemsBySection[section], deferredQuery, (item) => item.searchTexts),
     [itemsBySection, section, deferredQuery],
   );
 
@@ -71,7 +70,7 @@ export function PreviewStep({
   const listedKeys = useMemo(() => listTagKeys(items), [items]);
   const isAllSelected = listedKeys.length > 0 && listedKeys.every((key) => selection.ids.has(key));
 
-  if (!section) {
+  if (sections.length === 0) {
     return (
       <EmptyState
         badgeIcon="search"
@@ -104,7 +103,7 @@ export function PreviewStep({
                 }),
               }))}
               value={section}
-              onChange={setChosenSection}
+              onChange={setSection}
             />
             <View style={styles.searchRow}>
               <View style={styles.search}>
@@ -127,7 +126,7 @@ export function PreviewStep({
             )}
           </>
         }
-        empty={<NoMatchState query={query} />}
+        empty={query === '' ? undefined : <NoMatchState query={query} />}
       />
       <BottomBar>
         {progressBar || (

@@ -1,12 +1,15 @@
 // The steps of an import: pick files, answer their questions, review, store.
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { Connection } from '../../domain/connection';
 import { upsertTags } from '../../domain/documentEdits';
 import type { Tag } from '../../domain/tag';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useEditProject } from '../../hooks/useEditProject';
+import type { PickedFile } from '../../services/devicePorts';
 import { buildImportedTags, type ImportDecision } from '../../services/tag-import/applyImport';
-import type { ImportContent, ImportOptions } from '../../services/tag-import/importModel';
+import type { TextEncoding } from '../../services/tag-import/files/decodeText';
+import type { ImportContent } from '../../services/tag-import/importModel';
+import type { ImportOptions } from '../../services/tag-import/importSource';
 import { hasQuestions, suggestOptions } from '../../services/tag-import/importOptions';
 import { openFiles, type OpenedFiles } from '../../services/tag-import/openFiles';
 import { planImport, type ImportPlan } from '../../services/tag-import/planImport';
@@ -40,6 +43,7 @@ export type ImportStep =
 export interface ImportFlowControls extends Pick<ImportTaskRunner, 'progress' | 'cancelTask'> {
   step: ImportStep;
   pickFiles(): Promise<void>;
+  changeEncoding(encoding: TextEncoding): Promise<void>;
   showPreview(state: OptionsState): Promise<void>;
   openGroup(state: PreviewState, groupKey: string): Promise<void>;
   storeTags(state: PreviewState, decision: ImportDecision): void;
@@ -51,6 +55,7 @@ export function useImportFlow(projectId: string, connection: Connection): Import
   const editProject = useEditProject(projectId);
   const { progress, runTask, cancelTask } = useImportTask();
   const [step, setStep] = useState<ImportStep>({ name: 'pick' });
+  const pickedFiles = useRef<PickedFile[]>([]);
 
   async function updatePlan(state: Omit<PreviewState, 'plan' | 'plannedTags'>): Promise<void> {
     const { content, openedGroupKeys } = state;
@@ -63,16 +68,22 @@ export function useImportFlow(projectId: string, connection: Connection): Import
     if (content) await updatePlan({ files, options, content, openedGroupKeys: new Set() });
   }
 
+  async function openPickedFiles(encoding?: TextEncoding): Promise<void> {
+    const files = await runTask((task) =>
+      openFiles(pickedFiles.current, connection.protocol, task, encoding),
+    );
+    if (!files) return;
+    const options = suggestOptions(files, connection);
+    if (hasQuestions(files)) setStep({ name: 'options', files, options });
+    else await readContent({ files, options });
+  }
+
   async function pickFiles(): Promise<void> {
     try {
-      const pickedFiles = await fileExchange.pickFiles({ isMultiple: true });
-      if (pickedFiles.length === 0) return;
+      pickedFiles.current = await fileExchange.pickFiles({ isMultiple: true });
+      if (pickedFiles.current.length === 0) return;
       setStep({ name: 'pick' });
-      const files = await runTask((task) => openFiles(pickedFiles, connection.protocol, task));
-      if (!files) return;
-      const options = suggestOptions(files, connection);
-      if (hasQuestions(files)) setStep({ name: 'options', files, options });
-      else await readContent({ files, options });
+      await openPickedFiles();
     } catch (error) {
       setStep({ name: 'pick', refusal: feedback.describeError(error) });
     }
@@ -107,6 +118,7 @@ export function useImportFlow(projectId: string, connection: Connection): Import
     pickFiles,
     storeTags,
     goToPreviousStep,
+    changeEncoding: (encoding) => openPickedFiles(encoding).catch(feedback.showError),
     showPreview: (state) => readContent(state).catch(feedback.showError),
     openGroup: (state, groupKey) =>
       updatePlan({

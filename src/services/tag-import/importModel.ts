@@ -1,11 +1,6 @@
 // What every importer produces: tags, skipped rows, and groups that are expanded on demand.
-import type { Protocol } from '../../domain/connection';
-import type { ByteOrder } from '../../domain/dataType';
 import { ReasonError, type Message } from '../../domain/message';
 import type { Tag } from '../../domain/tag';
-import type { ImportTask } from './ImportTask';
-import type { Table } from './table/table';
-import type { TableOptions } from './table/tableOptions';
 
 export type TagDraft = Pick<Tag, 'name' | 'address' | 'dataType'> &
   Partial<Omit<Tag, 'id' | 'scaleFactorTagId'>> & { scaleFactorName?: string };
@@ -48,42 +43,6 @@ export interface ImportContent {
   entries: ImportEntry[];
   /** The blocks that the files list in full: what they do not list no longer exists. */
   completeBlocks: string[];
-}
-
-export interface ImportOptions {
-  /** By block name. A block without a number is skipped. */
-  dbNumbers: ReadonlyMap<string, number>;
-  plcName?: string;
-  byteOrder: ByteOrder;
-  table?: TableOptions;
-}
-
-export type FormatId =
-  | 'tiaPlcTags'
-  | 'tiaHmiTags'
-  | 'tiaSource'
-  | 'step7Symbols'
-  | 'logixCsv'
-  | 'l5x'
-  | 'kepware'
-  | 'table'
-  | 'tagdeck';
-
-/** The questions that files leave open. */
-export interface ImportQuestions {
-  /** Data blocks without a number. */
-  blockNames?: string[];
-  /** The PLCs of an HMI tag table, if it has several. */
-  plcNames?: string[];
-  needsByteOrder?: boolean;
-  /** The sheets of a file that needs a column mapping, the likeliest first. */
-  tables?: Table[];
-}
-
-export interface ImportSource extends ImportQuestions {
-  format: FormatId;
-  protocol: Protocol;
-  readContent(options: ImportOptions, task: ImportTask): Promise<ImportContent>;
 }
 
 export function formatSourceName({ block, path }: Origin): string {

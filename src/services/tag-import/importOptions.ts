@@ -2,20 +2,17 @@
 import type { Connection, Protocol } from '../../domain/connection';
 import type { Message } from '../../domain/message';
 import { parseS7Address } from '../../drivers/s7/address';
-import { formatSourceName, type ImportOptions } from './importModel';
+import { formatSourceName } from './importModel';
+import type { ImportOptions } from './importSource';
 import type { OpenedFiles } from './openFiles';
 import type { Table } from './table/table';
 import { guessTableMapping, suggestTableOptions, type TableOptions } from './table/tableOptions';
 
 const MAX_DB_NUMBER = 0xffff;
 
-export function hasQuestions({
-  blockNames,
-  plcNames,
-  tables,
-  needsByteOrder,
-}: OpenedFiles): boolean {
-  return Boolean(blockNames?.length || plcNames || tables || needsByteOrder);
+export function hasQuestions(files: OpenedFiles): boolean {
+  const { blockNames, plcNames, tables, needsByteOrder, encoding } = files;
+  return Boolean(blockNames?.length || plcNames || tables || needsByteOrder || encoding);
 }
 
 export function suggestSheetOptions(

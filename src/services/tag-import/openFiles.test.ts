@@ -142,6 +142,16 @@ describe('Kepware', () => {
     expect(addresses).toEqual(['DB1.DBX0.7', 'DB1.DBX1.0', 'DB1.DBW4', 'DB1.DBW6']);
   });
 
+  test('an array whose elements have their own rows is not expanded', async () => {
+    const { lines, skipped } = await importRows(
+      'S7',
+      'A,"DB1,X2[8]",Boolean Array',
+      'A[1],"DB1,X2.0",Boolean',
+    );
+    expect(lines).toEqual(['A[1] DB1.DBX2.0 Bool']);
+    expect(skipped).toEqual(['A: arrayWithElements']);
+  });
+
   test('rows that would be misread are skipped', async () => {
     const { skipped } = await importRows(
       'S7',
@@ -198,8 +208,9 @@ describe('refusals', () => {
     expectRefusal(importFixture(name, protocol), 'otherProtocol'),
   );
 
+  test('an empty file', () => expectRefusal(importFiles({ 'a.csv': '' }, 'S7'), 'empty'));
+
   test.each([
-    '',
     'Dear colleague\nplease see the attachment',
     '{"a": 1, "b": 2}',
     '<html></html>',

@@ -1,18 +1,12 @@
 // Recognizes picked files by their content, and joins them into one import.
 import type { Protocol } from '../../domain/connection';
 import type { PickedFile } from '../devicePorts';
-import { decodeText } from './files/decodeText';
+import { decodeText, detectCodePage, type TextEncoding } from './files/decodeText';
 import { chooseDelimiter, readCsvRows } from './files/readCsvRows';
 import { readWorkbook } from './files/readWorkbook';
 import { readXml } from './files/readXml';
-import {
-  createRefusal,
-  type FormatId,
-  type ImportContent,
-  type ImportOptions,
-  type ImportQuestions,
-  type ImportSource,
-} from './importModel';
+import { createRefusal, type ImportContent } from './importModel';
+import type { FormatId, ImportOptions, ImportQuestions, ImportSource } from './importSource';
 import type { ImportTask } from './ImportTask';
 import { openL5x } from './logix/openL5x';
 import { openLogixCsv } from './logix/openLogixCsv';
@@ -45,6 +39,8 @@ const PROTOCOL_NAMES: Record<Protocol, string> = {
 
 export interface OpenedFiles extends ImportQuestions {
   fileNames: string[];
+  /** Present if a file is text that is not Unicode, so that its code page is a guess. */
+  encoding?: TextEncoding;
   formats: FormatId[];
   protocol: Protocol;
   readContent(options: ImportOptions, task: ImportTask): Promise<ImportContent>;
@@ -64,9 +60,13 @@ function openTables(tables: Table[], protocol: Protocol | undefined): ImportSour
 async function openFile(
   file: PickedFile,
   protocol: Protocol | undefined,
+  decodeBytes: (bytes: Uint8Array) => string,
   task: ImportTask,
 ): Promise<ImportSource | BlockDeclaration[] | null> {
   const bytes = await file.readBytes();
+  if (bytes.length === 0) {
+    throw createRefusal({ key: 'tagImport.refusal.empty', params: { fileName: file.name } });
+  }
   const block = file.name.replace(/\.\w+$/, '');
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (signature === 'PK\x03\x04') {
@@ -78,7 +78,7 @@ async function openFile(
   if (signature === '\xd0\xcf\x11\xe0') throw createRefusal({ key: 'tagImport.refusal.workbook' });
   if (signature === '%PDF') return null;
 
-  const text = decodeText(bytes);
+  const text = decodeBytes(bytes);
   if (/[\0-\x08]/.test(text.slice(0, 4096))) return null;
   if (/^\s*<[?!\w]/.test(text)) {
     const root = await readXml(text.trimStart(), task);
@@ -133,6 +133,7 @@ export async function openFiles(
   files: readonly PickedFile[],
   protocol: Protocol | undefined,
   task: ImportTask,
+  chosenEncoding?: TextEncoding,
 ): Promise<OpenedFiles> {
   if (files.reduce((sum, { byteCount }) => sum + byteCount, 0) > MAX_FILE_MEGABYTES * 2 ** 20) {
     throw createRefusal({
@@ -140,10 +141,17 @@ export async function openFiles(
       params: { limit: MAX_FILE_MEGABYTES },
     });
   }
+  let encoding = chosenEncoding;
+  function decodeBytes(bytes: Uint8Array): string {
+    const codePage = detectCodePage(bytes);
+    encoding ??= codePage;
+    return decodeText(bytes, codePage && encoding);
+  }
+
   const sources: ImportSource[] = [];
   const declarations: BlockDeclaration[][] = [];
   for (const file of files) {
-    const result = await openFile(file, protocol, task);
+    const result = await openFile(file, protocol, decodeBytes, task);
     if (!result) {
       throw createRefusal({
         key: 'tagImport.refusal.unknownFormat',
@@ -155,5 +163,5 @@ export async function openFiles(
   }
   if (declarations.length > 0) sources.push(createBlockSource(declarations.flat()));
   const fileNames = files.map(({ name }) => name);
-  return joinSources(sources, fileNames, protocol ?? sources[0]!.protocol);
+  return { ...joinSources(sources, fileNames, protocol ?? sources[0]!.protocol), encoding };
 }

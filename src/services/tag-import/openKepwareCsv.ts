@@ -7,9 +7,9 @@ import {
   createCompleteContent,
   createListEntry,
   type ImportEntry,
-  type ImportSource,
   type TagDraft,
 } from './importModel';
+import type { ImportSource } from './importSource';
 import { createKepwareS7Entry, isKepwareS7Address } from './s7/createKepwareS7Entry';
 import { detectProtocol } from './table/detectProtocol';
 import { parseLinearScale } from './table/parseScale';
@@ -83,12 +83,21 @@ export function openKepwareCsv(table: Table, expectedProtocol?: Protocol): Impor
   const addresses = sampleColumn(table, findColumn(table, 'address'));
   const protocol = detectProtocol(addresses, isAddressOf, expectedProtocol);
   const { block } = table;
+  // The element rows have the PLC's indexes, which need not start at 0.
+  const namesWithElements = new Set(
+    sampleColumn(table, findColumn(table, 'tagname'), Infinity).flatMap(
+      (name) => /^(.*)\[[^[]*\]$/.exec(name)?.[1] ?? [],
+    ),
+  );
 
   function createEntry(row: Row, byteOrder: ByteOrder): ImportEntry {
     const name = row.getCell('tagname');
     const address = row.getCell('address');
     const typeName = row.getCell('datatype');
     if (address === '') return createListEntry(block, name, { key: 'tagImport.skip.noAddress' });
+    if (/array$/i.test(typeName) && namesWithElements.has(name)) {
+      return createListEntry(block, name, { key: 'tagImport.skip.arrayWithElements' });
+    }
     const dataType = parseKepwareType(typeName);
     const isUnsupportedArray = /array$/i.test(typeName) && !address.endsWith(']');
     if (!dataType || isUnsupportedArray) {

@@ -1,12 +1,59 @@
 // Turns the bytes of a text file into text with LF line ends.
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { analyse } from 'chardet';
 
-// Without a JIT, chardet takes about 30 s per MB, so it gets the first part that is not ASCII.
-const SAMPLE_BYTE_COUNT = 8192;
+export const TEXT_ENCODINGS = [
+  'utf-8',
+  'windows-1252',
+  'windows-1250',
+  'windows-1251',
+  'windows-1253',
+  'windows-1254',
+  'gbk',
+  'big5',
+  'shift_jis',
+] as const;
 
-export function decodeText(bytes: Uint8Array): string {
-  const startIndex = Math.max(bytes.findIndex((byte) => byte > 0x7f) - SAMPLE_BYTE_COUNT / 8, 0);
-  const sample = bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
-  return legacyHookDecode(bytes, detect(sample) ?? undefined).replace(/\r\n?/g, '\n');
+export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
+
+/** chardet's results that count. It reports East Asian encodings for short Western texts. */
+const ENCODINGS_BY_MATCH: Partial<Record<string, TextEncoding>> = {
+  'UTF-8': 'utf-8',
+  'ISO-8859-1': 'windows-1252',
+  'windows-1252': 'windows-1252',
+  'ISO-8859-2': 'windows-1250',
+  'windows-1250': 'windows-1250',
+  'windows-1251': 'windows-1251',
+};
+const WINDOW_BYTE_COUNT = 16_384;
+const SAMPLE_BYTE_COUNT = 4096;
+const CONTEXT_BYTE_COUNT = 3;
+
+/** English keywords would outweigh the comments, and without a JIT chardet takes 30 s per MB. */
+function sampleNonAsciiText(bytes: Uint8Array): Uint8Array {
+  const isNonAscii = (byte: number): boolean => byte > 0x7f;
+  const startIndex = Math.max(bytes.findIndex(isNonAscii) - CONTEXT_BYTE_COUNT, 0);
+  return bytes
+    .subarray(startIndex, startIndex + WINDOW_BYTE_COUNT)
+    .filter((_byte, index, window) =>
+      window
+        .subarray(Math.max(index - CONTEXT_BYTE_COUNT, 0), index + CONTEXT_BYTE_COUNT + 1)
+        .some(isNonAscii),
+    )
+    .subarray(0, SAMPLE_BYTE_COUNT);
+}
+
+/** The code page that a file appears to use, or undefined for Unicode and ASCII. */
+export function detectCodePage(bytes: Uint8Array): TextEncoding | undefined {
+  const sample = sampleNonAsciiText(bytes);
+  if (sample.length === 0 || getBOMEncoding(bytes)) return undefined;
+  const [encoding = 'windows-1252'] = analyse(sample).flatMap(
+    ({ name }) => ENCODINGS_BY_MATCH[name] ?? [],
+  );
+  return encoding === 'utf-8' ? undefined : encoding;
+}
+
+/** A byte order mark overrides encoding. */
+export function decodeText(bytes: Uint8Array, encoding: TextEncoding = 'utf-8'): string {
+  return legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
 }

@@ -1,6 +1,7 @@
 // Studio 5000 exports in L5X, with their data types, add-on instructions, programs and aliases.
 import { findElements, type XmlElement } from '../files/readXml';
-import { createListEntry, type ImportSource } from '../importModel';
+import { createListEntry } from '../importModel';
+import type { ImportSource } from '../importSource';
 import {
   formatScope,
   LogixProject,

@@ -1,5 +1,6 @@
 // The CSV that Studio 5000 writes with Tools > Export > Tags and Logic Comments.
-import { createCompleteContent, createListEntry, type ImportSource } from '../importModel';
+import { createCompleteContent, createListEntry } from '../importModel';
+import type { ImportSource } from '../importSource';
 import { findColumn, mapRows, type Row, type Table } from '../table/table';
 import { formatScope, formatTagKey, LogixProject, type LogixTag } from './LogixProject';
 

@@ -1,11 +1,7 @@
 // Joins the blocks of several source files into one import.
 import type { Message } from '../../../domain/message';
-import {
-  createListEntry,
-  createRefusal,
-  type ImportEntry,
-  type ImportSource,
-} from '../importModel';
+import { createListEntry, createRefusal, type ImportEntry } from '../importModel';
+import type { ImportSource } from '../importSource';
 import {
   createUnsupportedType,
   createVariableEntry,

@@ -1,12 +1,7 @@
 // S7 symbol lists that are not spreadsheets: TIA Portal's .sdf and .xml, and STEP 7's .asc.
 import { findElements, type XmlElement } from '../files/readXml';
-import {
-  createCompleteContent,
-  createListEntry,
-  type FormatId,
-  type ImportEntry,
-  type ImportSource,
-} from '../importModel';
+import { createCompleteContent, createListEntry, type ImportEntry } from '../importModel';
+import type { FormatId, ImportSource } from '../importSource';
 import { createSymbolEntry } from './createSymbolEntry';
 
 const SDF_LINE = /^[ \t]*"[^\n]*?"([,;\t])"%[A-Z][^"\n]*"\1"[^\n]*?"\1"(True|False)"/im;

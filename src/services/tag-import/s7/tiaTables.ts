@@ -1,5 +1,6 @@
 // TIA Portal's PLC tag tables and HMI tag tables, as spreadsheets.
-import { createCompleteContent, createListEntry, type ImportSource } from '../importModel';
+import { createCompleteContent, createListEntry } from '../importModel';
+import type { ImportSource } from '../importSource';
 import { parseLinearScale } from '../table/parseScale';
 import { findColumn, readRows, type Row, type Table } from '../table/table';
 import { createSymbolEntry } from './createSymbolEntry';

@@ -1,7 +1,8 @@
 // Any other CSV file or workbook, read through a column mapping.
 import type { Protocol } from '../../../domain/connection';
 import { getProtocolDefinition } from '../../../drivers/registry';
-import { createListEntry, type ImportSource } from '../importModel';
+import { createListEntry } from '../importModel';
+import type { ImportSource } from '../importSource';
 import { guessMapping } from './columns';
 import { detectProtocol } from './detectProtocol';
 import { readMappedRow } from './readMappedRow';
