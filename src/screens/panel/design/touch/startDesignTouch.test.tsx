@@ -55,6 +55,7 @@ function renderCanvas({ widgetCount = 3, zoom = 1 } = {}) {
   const renderedIds = new Set();
   const dataSource = {
     getTag: (tagId) => (renderedIds.add(tagId), buildTag()),
+    translate: (key) => key,
     decimalSeparator: '.',
   };
 
