@@ -9,7 +9,7 @@
 export const LEVEL_SHIFTS = [0, 13, 16, 19, 22] as const;
 export const BLOCK_SHIFT = 22;
 
-/** A row of trend_points with its share of page overhead, as benchmarks/trendHistory.ts measures. */
+/** A row of trend_points with its share of page overhead. The benchmark measures about 27. */
 const BYTES_PER_POINT = 32;
 
 export interface TrendBlock {
