@@ -1,18 +1,18 @@
 // Sequential reads from a frame. Reading past its end is a protocol error, never a wrong value.
 import { NUMERIC_TYPES, type NumericDataType } from '../../domain/dataType';
 import { createProtocolError } from '../ConnectionError';
-import { getNumber, type Endianness } from './valueCodec';
+import { createDataView, getInt32, getNumber, getUint16, type Endianness } from './valueCodec';
 
 export class ByteReader {
   offset = 0;
-  private readonly view: DataView;
+  /** Created on first use: a scan can make a reader per tag, and most need only integers. */
+  private view: DataView | null = null;
   private readonly isLittleEndian: boolean;
 
   constructor(
     readonly bytes: Uint8Array,
     endianness: Endianness,
   ) {
-    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
     this.isLittleEndian = endianness === 'little';
   }
 
@@ -22,13 +22,14 @@ export class ByteReader {
 
   /** Moves past byteCount bytes and returns the offset of the first. */
   skip(byteCount: number): number {
-    if (!(byteCount >= 0 && byteCount <= this.remainingCount)) {
+    const { offset } = this;
+    if (!(byteCount >= 0 && offset + byteCount <= this.bytes.length)) {
       throw createProtocolError(
-        `byteCount must be in 0..${this.remainingCount} at offset ${this.offset}, received ${byteCount}`,
+        `byteCount must be in 0..${this.remainingCount} at offset ${offset}, received ${byteCount}`,
       );
     }
-    this.offset += byteCount;
-    return this.offset - byteCount;
+    this.offset = offset + byteCount;
+    return offset;
   }
 
   /** Returns a view of the frame, not a copy. */
@@ -38,24 +39,25 @@ export class ByteReader {
   }
 
   readUint8(): number {
-    return this.view.getUint8(this.skip(1));
+    return this.bytes[this.skip(1)]!;
   }
 
   readUint16(): number {
-    return this.view.getUint16(this.skip(2), this.isLittleEndian);
+    return getUint16(this.bytes, this.skip(2), this.isLittleEndian);
   }
 
   readUint32(): number {
-    return this.view.getUint32(this.skip(4), this.isLittleEndian);
+    return this.readInt32() >>> 0;
   }
 
   readInt32(): number {
-    return this.view.getInt32(this.skip(4), this.isLittleEndian);
+    return getInt32(this.bytes, this.skip(4), this.isLittleEndian);
   }
 
   /** Reads any numeric type. A 64-bit integer is a bigint only if a number cannot hold it. */
   readNumber(dataType: NumericDataType): number | bigint {
     const offset = this.skip(NUMERIC_TYPES[dataType].byteCount);
+    this.view ??= createDataView(this.bytes);
     return getNumber(this.view, offset, dataType, this.isLittleEndian);
   }
 }

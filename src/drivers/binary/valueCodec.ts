@@ -9,6 +9,24 @@ function narrowBigInt(value: bigint): number | bigint {
   return Number.isSafeInteger(approximation) ? approximation : value;
 }
 
+export function createDataView(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+/** The caller has checked that the value lies inside bytes. */
+export function getUint16(bytes: Uint8Array, offset: number, isLittleEndian: boolean): number {
+  const first = bytes[offset]!;
+  const second = bytes[offset + 1]!;
+  return isLittleEndian ? (second << 8) | first : (first << 8) | second;
+}
+
+/** The caller has checked that the value lies inside bytes. */
+export function getInt32(bytes: Uint8Array, offset: number, isLittleEndian: boolean): number {
+  const first = getUint16(bytes, offset, isLittleEndian);
+  const second = getUint16(bytes, offset + 2, isLittleEndian);
+  return isLittleEndian ? (second << 16) | first : (first << 16) | second;
+}
+
 export function getNumber(
   view: DataView,
   offset: number,
@@ -48,8 +66,12 @@ export function decodeNumber(
   if (offset < 0 || offset + NUMERIC_TYPES[dataType].byteCount > bytes.length) {
     throw createProtocolError(`${dataType} at offset ${offset} exceeds length ${bytes.length}`);
   }
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  return getNumber(view, offset, dataType, endianness === 'little');
+  const isLittleEndian = endianness === 'little';
+  // Creating a DataView costs more than decoding the commonest types without one.
+  if (dataType === 'UInt16') return getUint16(bytes, offset, isLittleEndian);
+  if (dataType === 'Int16') return (getUint16(bytes, offset, isLittleEndian) << 16) >> 16;
+  if (dataType === 'Int32') return getInt32(bytes, offset, isLittleEndian);
+  return getNumber(createDataView(bytes), offset, dataType, isLittleEndian);
 }
 
 /** Throws rather than wraps: a driver checks fitsDataType first and refuses the write. */

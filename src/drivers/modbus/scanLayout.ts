@@ -8,6 +8,9 @@ import { isBitTable, locateValue, type ModbusTable } from './address';
 /** Registers come first: what they reveal about the device decides how bits are read. */
 export const SCAN_ORDER: readonly ModbusTable[] = ['hr', 'ir', 'coil', 'di'];
 
+const BIT_OFF = Uint8Array.of(0);
+const BIT_ON = Uint8Array.of(1);
+
 /** The addresses of one value. Tags with the same extent share a span. */
 export interface Span extends AddressRange {
   table: ModbusTable;
@@ -58,9 +61,8 @@ export interface BlockData {
 /** Returns the span's registers, or one byte, 0 or 1, for a bit. */
 export function extractSpan({ start, bytes }: BlockData, span: Span): Uint8Array {
   const offset = span.start - start;
-  return isBitTable(span.table)
-    ? Uint8Array.of(Number(getBit(bytes, offset)))
-    : bytes.subarray(offset * 2, (offset + span.count) * 2);
+  if (isBitTable(span.table)) return getBit(bytes, offset) ? BIT_ON : BIT_OFF;
+  return bytes.subarray(offset * 2, (offset + span.count) * 2);
 }
 
 export function isZero(bytes: Uint8Array): boolean {

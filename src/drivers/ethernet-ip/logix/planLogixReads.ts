@@ -69,7 +69,9 @@ function createRead(range: MergedRange<ReadTarget>, type: TagType | undefined): 
   const isStructure = type ? type.code === STRUCTURE_CODE : target.tag.dataType === 'String';
   const dataByteCount = (isStructure ? 4 : 2) + range.count * estimateByteCount(target, type);
   return {
-    ...range,
+    start: range.start,
+    count: range.count,
+    items: range.items,
     path,
     request: encodeReadTag(path, range.count),
     typeKey: target.typeKey,
@@ -97,9 +99,9 @@ function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key)
 
 /** Takes the tags of one scalar or one array. */
 function planTagReads(tags: readonly ParsedTag[], type: TagType | undefined, limits: PlanLimits) {
-  const targets = tags.map((parsed): ReadTarget => {
-    const address = resolveWireAddress(parsed.address, parsed.tag.dataType, type);
-    return { ...parsed, address, start: getElementIndex(address.segments) ?? 0, count: 1 };
+  const targets = tags.map(({ tag, typeKey, address: typedAddress }): ReadTarget => {
+    const address = resolveWireAddress(typedAddress, tag.dataType, type);
+    return { tag, typeKey, address, start: getElementIndex(address.segments) ?? 0, count: 1 };
   });
   const byteCount = Math.max(1, estimateByteCount(targets[0]!, type));
   const maxByteCount = limits.maxMessageLength - BATCH_REPLY_OVERHEAD - READ_OVERHEAD - 2;
