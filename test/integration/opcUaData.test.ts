@@ -129,7 +129,9 @@ test('an expired session fails the connection', async () => {
 describe('reads', () => {
   test('500 tags take one request, and each gets its own value', async () => {
     const tags = buildManyTags(500);
-    const { results, requestCount } = await (await connect()).readBatch(tags);
+    const driver = await connect();
+    await driver.readBatch([]);
+    const { results, requestCount } = await driver.readBatch(tags);
     expect(requestCount).toBe(1);
     expect(tags.map(({ id }) => results.get(id).value)).toEqual(tags.map((_, index) => index));
   });
@@ -137,6 +139,7 @@ describe('reads', () => {
   test.each([100, 0])('a limit of %i splits 250 tags into 100, 100 and 50', async (limit) => {
     setReadLimit(limit);
     const driver = await connect();
+    await driver.readBatch([]);
     client.transport.sentFrames = [];
     await driver.readBatch(buildManyTags(250));
     const countNodes = (frame) => frame.toString('latin1').split('Many.').length - 1;
@@ -145,6 +148,7 @@ describe('reads', () => {
 
   test('a request that the server finds too large is halved, and stays so', async () => {
     const driver = await connect();
+    await driver.readBatch([]);
     const tags = buildManyTags(200);
     setReadLimit(100);
     expect((await driver.readBatch(tags)).results.get(tags[199].id).value).toBe(199);
@@ -257,6 +261,14 @@ describe('namespaces', () => {
     expect(await readTag(driver, tag)).toMatchObject({ quality: 'Bad', reason });
     expect(await driver.write(tag, 1)).toMatchObject({ result: 'Refused', reason });
     expect(client.transport.listRequests(WRITE)).toEqual([]);
+  });
+
+  test('the first scan is sent before the namespaces are known, and not repeated', async () => {
+    const driver = await connect();
+    const tag = buildNodeTag('Many.V7', 'Int32', { namespaceUri: DEMO_NAMESPACE_URI });
+    const result = readTag(driver, tag);
+    expect(client.transport.listRequests(READ)).toHaveLength(2);
+    expect([(await result).value, client.transport.listRequests(READ).length]).toEqual([7, 2]);
   });
 
   test('a URI that moves to another index between sessions is followed', async () => {

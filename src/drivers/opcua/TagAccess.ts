@@ -19,7 +19,7 @@ import {
 } from './encoding/statusCode';
 import { BUILT_IN_TYPES, type DataValue } from './encoding/variant';
 import { ATTRIBUTE_ID, createWriteRequest, ReadPlan } from './session/attributeServices';
-import type { ServerProfile } from './session/serverProfile';
+import { UNKNOWN_PROFILE, type ServerProfile } from './session/serverProfile';
 import { getDeclaredTypeId, getTypeName, resolveTagNode, toReadResult } from './tagValues';
 
 const SERVER_STATE_ID = 2259;
@@ -55,6 +55,10 @@ function planTags(tags: readonly DriverTag[], profile: ServerProfile): TagPlan {
   return { readPlan: new ReadPlan(attributes, profile.maxNodesPerRead), nodes, unresolvedResults };
 }
 
+function listTagNodes({ nodes }: TagPlan): string {
+  return JSON.stringify(nodes.map(({ key, tags }) => [key, tags.map(({ id }) => id)]));
+}
+
 function toWriteOutcome(statusCode: number): WriteOutcome {
   const quality = getStatusQuality(statusCode);
   if (quality === 'Uncertain' || getStatusClass(statusCode) === 'unknownResult') {
@@ -69,15 +73,31 @@ export class TagAccess {
   private readonly plans = new WeakMap<readonly DriverTag[], TagPlan>();
   /** Servers refuse a write whose Variant type differs from the node's, even if the value fits. */
   private readonly lastReadTypes = new Map<string, NodeType>();
+  private hasScanned = false;
 
   constructor(
     private readonly channel: SecureChannel,
-    readonly profile: ServerProfile,
+    private readonly pendingProfile: Promise<ServerProfile>,
   ) {}
 
   async read(tags: readonly DriverTag[]): Promise<ReadBatch> {
-    const plan = this.plans.get(tags) ?? planTags(tags, this.profile);
+    if (this.hasScanned) return this.execute(await this.getPlan(tags));
+    this.hasScanned = true;
+    // The first scan does not wait for the profile. It uses the namespace index in each address,
+    // and its results count only if the profile then resolves every tag to that same node.
+    const indexedTags = tags.map((tag) => ({ ...tag, namespaceUri: undefined }));
+    const assumedPlan = planTags(indexedTags, UNKNOWN_PROFILE);
+    const [batch, plan] = await Promise.all([this.execute(assumedPlan), this.getPlan(tags)]);
+    return listTagNodes(assumedPlan) === listTagNodes(plan) ? batch : this.execute(plan);
+  }
+
+  private async getPlan(tags: readonly DriverTag[]): Promise<TagPlan> {
+    const plan = this.plans.get(tags) ?? planTags(tags, await this.pendingProfile);
     this.plans.set(tags, plan);
+    return plan;
+  }
+
+  private async execute(plan: TagPlan): Promise<ReadBatch> {
     const { dataValues, requestCount } = await plan.readPlan.execute(this.channel);
     const results = new Map(plan.unresolvedResults);
     plan.nodes.forEach((node, index) => {
@@ -90,7 +110,7 @@ export class TagAccess {
 
   /** Runs inside performWrite, which turns a thrown error into an outcome. */
   async write(tag: DriverTag, value: RawValue, options: WriteOptions): Promise<WriteOutcome> {
-    const nodeId = resolveTagNode(tag, this.profile);
+    const nodeId = resolveTagNode(tag, await this.pendingProfile);
     if (nodeId instanceof ReasonError) throw nodeId;
     const nodeType = this.lastReadTypes.get(formatNodeId(nodeId)) ?? (await this.readType(nodeId));
     const dataType = BUILT_IN_TYPES[nodeType.typeId]?.dataType;
@@ -115,7 +135,7 @@ export class TagAccess {
       nodeId,
       attributeId,
     }));
-    const plan = new ReadPlan(attributes, this.profile.maxNodesPerRead);
+    const plan = new ReadPlan(attributes, (await this.pendingProfile).maxNodesPerRead);
     const { dataValues } = await plan.execute(this.channel, { isPriority: true });
     const [current, declared] = dataValues as [DataValue, DataValue];
     const typeId = current.typeId || getDeclaredTypeId(declared);

@@ -12,6 +12,12 @@ export interface ServerProfile {
   maxNodesPerRead: number;
 }
 
+/** What a client may assume of a server that has not answered yet. */
+export const UNKNOWN_PROFILE: ServerProfile = {
+  namespaceUris: [],
+  maxNodesPerRead: DEFAULT_MAX_NODES_PER_READ,
+};
+
 export async function readServerProfile(channel: SecureChannel): Promise<ServerProfile> {
   const attributes = [NAMESPACE_ARRAY_ID, MAX_NODES_PER_READ_ID].map((identifier) => ({
     nodeId: createNumericNodeId(identifier),
@@ -24,10 +30,6 @@ export async function readServerProfile(channel: SecureChannel): Promise<ServerP
     maxNodesPerRead:
       typeof limit === 'number' && limit >= 1 ? Math.floor(limit) : DEFAULT_MAX_NODES_PER_READ,
   };
-}
-
-export function areProfilesEqual(left: ServerProfile, right: ServerProfile): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
 }
 
 /** Returns null if the server lacks the namespace: its old index may now belong to another one. */
