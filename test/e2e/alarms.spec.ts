@@ -178,7 +178,7 @@ test.describe('alarms', () => {
     await app.tap('7');
     await app.tap('Write');
     await expectAlarmCounts(app, 4, 4);
-    await tapWidget(/^Trip P-101/);
+    await tapWidget(/^Trip P-101$/);
     await app.tap('Write');
     await expectAlarmCounts(app, 5, 5);
     await findBell(app).tap();
