@@ -10,6 +10,26 @@ import type { WidgetStatuses } from './WidgetStatuses';
 
 const TICK_INTERVAL_MS = 1000;
 
+/** One timer for all listeners, so that all trends are drawn in one render and one frame. */
+function createTicker(clock: Clock): LiveWidgetData['subscribeToTime'] {
+  const listeners = new Set<() => void>();
+  let cancelTimer: CancelTimer;
+  function scheduleTick(): void {
+    cancelTimer = clock.setTimer(TICK_INTERVAL_MS, () => {
+      scheduleTick();
+      listeners.forEach((listener) => listener());
+    });
+  }
+  return (listener) => {
+    if (listeners.size === 0) scheduleTick();
+    listeners.add(listener);
+    return () => {
+      listeners.delete(listener);
+      if (listeners.size === 0) cancelTimer();
+    };
+  };
+}
+
 export function createLiveWidgetData(
   session: RuntimeSession,
   document: ProjectDocument,
@@ -31,17 +51,7 @@ export function createLiveWidgetData(
     subscribe: (tagId, listener) => session.subscribe(tagId, listener),
     getTrendSamples: (tagId) => session.trends.getSamples(tagId),
     getWallMs: () => clock.getWallMs(),
-    subscribeToTime(listener) {
-      let cancelTimer: CancelTimer;
-      const scheduleTick = (): void => {
-        cancelTimer = clock.setTimer(TICK_INTERVAL_MS, () => {
-          scheduleTick();
-          listener();
-        });
-      };
-      scheduleTick();
-      return () => cancelTimer();
-    },
+    subscribeToTime: createTicker(clock),
     getStatus: (widgetId) => ({
       ...statuses.observe(widgetId).get(),
       isPending: observePendingWrite(widgetId)?.get(),
