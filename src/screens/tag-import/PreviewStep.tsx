@@ -95,7 +95,7 @@ export function PreviewStep({
         )}
         header={
           <>
-            <ChipRow
+            <ChipRow<PreviewSection>
               options={sections.map((value) => ({
                 value,
                 label: t(`tagImport.preview.sections.${value}`, {

@@ -152,6 +152,11 @@ describe('Kepware', () => {
     expect(skipped).toEqual(['A: arrayWithElements']);
   });
 
+  test('the raw range of an integer can have a thousands separator', async () => {
+    const text = readFixture('kepware-s7.csv').toString().replace('27648', '"27,648"');
+    expect((await importFiles({ 'k.csv': text }, 'S7')).tags[1]!.scaleMul).toBe(100 / 27_648);
+  });
+
   test('rows that would be misread are skipped', async () => {
     const { skipped } = await importRows(
       'S7',

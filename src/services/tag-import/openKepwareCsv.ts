@@ -3,6 +3,7 @@ import type { Protocol } from '../../domain/connection';
 import { isNumericType, NUMERIC_TYPES, type ByteOrder, type DataType } from '../../domain/dataType';
 import type { Message } from '../../domain/message';
 import { getProtocolDefinition } from '../../drivers/registry';
+import { isIntegerType } from '../tags/tagRules';
 import {
   createCompleteContent,
   createListEntry,
@@ -18,6 +19,7 @@ import { findColumn, readRows, sampleColumn, type Row, type Table } from './tabl
 import { createArrayType, createVariableEntry } from './variableType';
 
 const SCALE_COLUMNS = ['rawlow', 'rawhigh', 'scaledlow', 'scaledhigh'];
+const GROUPED_INTEGER = /^(-?[1-9]\d{0,2})[.,](?!000$)(\d{3})$/;
 /** A reference, then a string length with its byte order, a bit, or an array length. */
 const MODBUS_ADDRESS = /^([0134])(\d{1,5})(?:\.(\d+)([HL]?))?\s*(?:\[(\d+)\])?$/i;
 
@@ -27,11 +29,17 @@ function isAddressOf(protocol: Protocol, address: string): boolean {
   return getProtocolDefinition(protocol).resolveAddress(address).isValid;
 }
 
-function readScale(row: Row, table: Table): Partial<TagDraft> | Message {
+function readScale(row: Row, table: Table, dataType: DataType): Partial<TagDraft> | Message {
   const scaling = row.getCell('scaling');
   if (/^(none)?$/i.test(scaling)) return {};
   if (!/^linear$/i.test(scaling)) return { key: 'tagImport.skip.scaling', params: { scaling } };
-  const scale = parseLinearScale(SCALE_COLUMNS.map(row.getCell), table);
+  // The raw range of an integer has no decimals, so 27,648 and 27.648 are thousands.
+  const texts = SCALE_COLUMNS.map((key) =>
+    key.startsWith('raw') && isIntegerType(dataType)
+      ? row.getCell(key).replace(GROUPED_INTEGER, '$1$2')
+      : row.getCell(key),
+  );
+  const scale = parseLinearScale(texts, table);
   if ('key' in scale || !/^(1|true|yes)$/i.test(row.getCell('negatevalue'))) return scale;
   return { scaleMul: -scale.scaleMul, scaleOff: 0 - scale.scaleOff };
 }
@@ -103,7 +111,7 @@ export function openKepwareCsv(table: Table, expectedProtocol?: Protocol): Impor
     if (!dataType || isUnsupportedArray) {
       return createListEntry(block, name, { key: 'tagImport.skip.type', params: { typeName } });
     }
-    const scale = readScale(row, table);
+    const scale = readScale(row, table, dataType);
     if ('key' in scale) return createListEntry(block, name, scale);
     const texts = { unit: row.getCell('engunits'), description: row.getCell('description') };
     const tag = { ...scale, ...texts, name, address, dataType };
