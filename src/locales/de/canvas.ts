@@ -1,0 +1,6 @@
+export const canvas = {
+  zoomPercent: '{{percent}} %',
+  zoomLabel: 'Zoom {{percent}} %. Einpassen',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
+};

@@ -1,0 +1,6 @@
+export const canvas = {
+  zoomPercent: '{{percent}} %',
+  zoomLabel: 'Zoom {{percent}} %. Ajustar a la vista',
+  zoomIn: 'Ampliar',
+  zoomOut: 'Reducir',
+};

@@ -1,0 +1,6 @@
+export const simulated = {
+  meaning: 'Valor simulado {{name}} en {{group}}',
+  readOnly: 'La simulación calcula este valor. Escriba en un nodo de Memory.',
+  unknownNode: 'El servidor simulado no tiene ese nodo. Explórelo o pruebe ns=2;s=Signals.Sine',
+  wrongType: 'Este nodo contiene un {{dataType}}. Cambie el tipo de datos de la variable.',
+};

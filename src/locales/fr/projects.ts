@@ -1,0 +1,30 @@
+export const projects = {
+  copyName: '{{name}} copie',
+  copyToMine: 'Copier dans mes projets',
+  copyNamedToMine: 'Copier {{name}} dans mes projets',
+  copied: 'Copié dans vos projets',
+  defaultName: 'Mon projet',
+  deleteTitle: 'Supprimer {{name}} ?',
+  deleteText:
+    'Ses vues, connexions, variables et son historique sont supprimés de cet appareil. Cette action est irréversible.',
+  edited: 'Modifié {{time}}',
+  empty: {
+    title: 'Aucun projet',
+    text: 'Créez une vue pour votre automate, ou essayez-en une qui tourne déjà sur des données simulées.',
+  },
+  examplesIntro:
+    'Ils tournent sur des données simulées, sans appareil ni réseau. Copiez-en un pour voir comment il est construit.',
+  new: 'Nouveau projet',
+  newerVersion:
+    'Ce projet vient d’une version plus récente de Tagdeck. Mettez l’application à jour pour l’ouvrir.',
+  noMatch: { title: 'Aucun résultat', text: 'Rien ne correspond ici à « {{query}} ».' },
+  open: 'Ouvrir {{name}}',
+  openExamples: 'Ouvrir les exemples',
+  rename: 'Renommer le projet',
+  runNamed: 'Lancer {{name}}',
+  search: 'Rechercher un projet',
+  sections: { panels: 'Vues', connections: 'Connexions', tags: 'Variables', alarms: 'Alarmes' },
+  unnamed: 'Projet sans nom',
+  unreadable: 'Ce projet est endommagé et ne peut pas être ouvert.',
+  unsavedEdits: 'Ce projet a des modifications pas encore enregistrées. Réessayez dans un instant.',
+};
