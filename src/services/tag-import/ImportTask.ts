@@ -21,12 +21,17 @@ export class ImportTask {
     this.isCancelled = true;
   }
 
+  /** Lets the screen show progress now, before a step that cannot be split. */
+  async startSlice(fraction: number): Promise<void> {
+    this.onProgress?.(fraction);
+    await waitFor(this.clock, 0);
+    this.sliceStartMs = this.clock.getMonotonicMs();
+  }
+
   /** fraction is that of the current pass. Rejects with ImportCancelledError after cancel(). */
   async reportProgress(fraction: number): Promise<void> {
     if (this.clock.getMonotonicMs() - this.sliceStartMs >= SLICE_DURATION_MS) {
-      this.onProgress?.(fraction);
-      await waitFor(this.clock, 0);
-      this.sliceStartMs = this.clock.getMonotonicMs();
+      await this.startSlice(fraction);
     }
     if (this.isCancelled) throw new ImportCancelledError('import task was cancelled');
   }

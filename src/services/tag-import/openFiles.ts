@@ -70,6 +70,7 @@ async function openFile(
   const block = file.name.replace(/\.\w+$/, '');
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (signature === 'PK\x03\x04') {
+    await task.startSlice(0);
     const tables = (await readWorkbook(bytes)).map(({ name, rows }) =>
       createTable(rows, { name, block: `${block} ${name}`, hasDecimalPoint: true }),
     );
