@@ -17,6 +17,9 @@ jest.mock('../../canvas/PanelCanvas', () => ({
   },
 }));
 
+// Tag import's decoder sees Node's Buffer here, and so takes Expo's TextDecoder for a complete one.
+jest.mock('@exodus/bytes/encoding.js', () => ({}));
+
 async function renderLockedApp() {
   const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   const { clock, i18n, services } = await createTestServices();
