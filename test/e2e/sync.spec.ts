@@ -69,16 +69,25 @@ test('two users back up, share, update live, resolve a conflict and restore', as
     await expect(editor.findText('Update available')).toBeVisible();
     await new CanvasPage(editor.page).tap(START_BUTTON);
     await expect.poll(() => device.coils[MOTOR_COIL]).toBe(true);
+  });
+
+  await test.step('it also waits for the Designer, and applies on leaving the panel', async () => {
+    await editor.tap('Design');
+    await renameProject(owner, 'Line 1', 'Line 2');
+    await expect(owner.findText('Uploading')).toBeVisible();
+    await expect(owner.findText('Synced')).toBeVisible();
+    await editor.tap('Run');
+    await expect(editor.findText('Update available')).toBeVisible();
     await editor.tap('Back');
-    await expect(editor.find('heading', 'Line 1')).toBeVisible();
+    await expect(editor.find('heading', 'Line 2')).toBeVisible();
     await editor.tap('Back');
   });
 
   await test.step('an offline edit conflicts, and is kept', async () => {
     await editor.setOnline(false);
-    await renameProject(editor, 'Line 1', 'Edited offline');
+    await renameProject(editor, 'Line 2', 'Edited offline');
     await expect(editor.findText('Waiting to upload')).toBeVisible();
-    await renameProject(owner, 'Line 1', 'Edited online');
+    await renameProject(owner, 'Line 2', 'Edited online');
     await expect(owner.findText('Uploading')).toBeVisible();
     await expect(owner.findText('Synced')).toBeVisible();
 
@@ -93,7 +102,7 @@ test('two users back up, share, update live, resolve a conflict and restore', as
     await editor.tap('History', 'tab');
     await editor.tap(/^Version 1,/);
     await editor.tap('Restore');
-    await expect(editor.findText('Version 5, restored from 1')).toBeVisible();
+    await expect(editor.findText('Version 6, restored from 1')).toBeVisible();
     await expect(editor.find('heading', 'Test rig')).toBeVisible();
     await expect(owner.find('button', 'Open Test rig')).toBeVisible();
   });

@@ -7,11 +7,11 @@ export const sync = {
   outage: { title: 'Not syncing', text: '{{reason}} Your edits are kept and uploaded later.' },
   signIn: {
     title: 'Back up and share',
-    text: 'Sign in to your team’s server to keep every version of this project and bring it to other devices.',
+    text: 'Sign in to your team’s server to keep the versions of this project and bring it to other devices.',
   },
   start: {
     title: 'Not backed up',
-    text: 'Keep every version on {{server}}, and share it with your team. Device passwords and certificates stay on this device.',
+    text: 'Keep its versions on {{server}}, and share it with your team. Device passwords and certificates stay on this device.',
     action: 'Back up this project',
   },
   statuses: {

@@ -13,6 +13,7 @@ import { useObservable } from '../../hooks/useObservable';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { useReview } from '../project-files/useReview';
 import { ConflictChoice } from './ConflictChoice';
+import { createDiscardQuestion } from './createDiscardQuestion';
 import { describeAuthor } from './describeVersion';
 import { STATUS_APPEARANCE } from './statusAppearance';
 import { useAction } from './useAction';
@@ -35,12 +36,6 @@ export function BackupSection({ document }: { document: ProjectDocument }): Reac
   const cause = outage ?? failures.get(id);
   const statusText = t(`sync.statuses.${status}.text`);
 
-  const discardQuestion = {
-    title: t('sync.backup.discardTitle'),
-    text: t('sync.backup.discardText'),
-    confirmLabel: t('actions.discard'),
-    isDanger: true,
-  };
   const stopQuestion = {
     title: t('sync.backup.stopTitle'),
     text: t('sync.backup.stopText'),
@@ -73,7 +68,7 @@ export function BackupSection({ document }: { document: ProjectDocument }): Reac
           variant="secondary"
           label={t('sync.backup.discard')}
           isBusy={isBusy}
-          onPress={() => confirmAndRun(discardQuestion, () => sync.discardLocalEdits(id))}
+          onPress={() => confirmAndRun(createDiscardQuestion(t), () => sync.discardLocalEdits(id))}
         />
       )}
       {review && (

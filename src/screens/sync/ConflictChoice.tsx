@@ -8,6 +8,7 @@ import type { ProjectDocument } from '../../domain/projectDocument';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useProjectActions } from '../../hooks/useProjectActions';
 import type { SyncConflict } from '../../services/sync/SyncRecords';
+import { createDiscardQuestion } from './createDiscardQuestion';
 import { describeAuthor } from './describeVersion';
 import { useAction } from './useAction';
 import { VersionCard } from './VersionCard';
@@ -29,12 +30,6 @@ export function ConflictChoice({
   const { isBusy, run, confirmAndRun } = useAction();
   const { id, name } = document.project;
   const keepServerVersion = (): Promise<void> => sync.resolveConflict(id, conflict, 'server');
-  const discardQuestion = {
-    title: t('sync.backup.discardTitle'),
-    text: t('sync.backup.discardText'),
-    confirmLabel: t('actions.discard'),
-    isDanger: true,
-  };
 
   async function keepBothVersions(): Promise<void> {
     if (await copyProject(document, t('projects.copyName', { name }))) await keepServerVersion();
@@ -61,7 +56,7 @@ export function ConflictChoice({
           variant="secondary"
           label={t('sync.conflict.keepServer')}
           isDisabled={isBusy}
-          onPress={() => confirmAndRun(discardQuestion, keepServerVersion)}
+          onPress={() => confirmAndRun(createDiscardQuestion(t), keepServerVersion)}
         />
       </Row>
       <Button
