@@ -4,6 +4,7 @@ import {
   MessageSecurityMode,
   SecurityPolicy,
   StatusCodes,
+  Variant,
   VariantArrayType,
 } from 'node-opcua';
 import {
@@ -220,6 +221,33 @@ describe('writes', () => {
       result: 'Refused',
       reason: { key: 'opcUa.status.readOnly' },
     });
+  });
+
+  test.each(['BadInternalError', 'BadUnexpectedError', 'BadDeviceFailure'])(
+    '%s is Unconfirmed, since the server may have failed after the write',
+    async (name) => {
+      const get = () => new Variant({ dataType: DataType.Boolean, value: false });
+      server.namespace.addVariable({
+        browseName: name,
+        nodeId: `s=${name}`,
+        dataType: 'Boolean',
+        minimumSamplingInterval: 100,
+        value: { get, set: () => StatusCodes[name] },
+      });
+      const outcome = await (await connect()).write(buildNodeTag(name, 'Bool'), true);
+      expect(outcome.result).toBe('Unconfirmed');
+    },
+  );
+
+  test('after a refusal, the next write uses the type that the node has now', async () => {
+    const folder = addFolder(server.namespace, 'Edited');
+    const variable = addVariable(folder, 'Jog', DataType.Int16, 0);
+    const [driver, tag] = [await connect(), buildNodeTag('Edited.Jog', 'Int16')];
+    await driver.write(tag, 1);
+    server.namespace.deleteNode(variable);
+    addVariable(folder, 'Jog', DataType.Int32, 1);
+    const outcomes = [await driver.write(tag, 0), await driver.write(tag, 0)];
+    expect(outcomes.map(({ result }) => result)).toEqual(['Refused', 'Confirmed']);
   });
 
   test('a write with no response is Unconfirmed and sent once', async () => {

@@ -9,6 +9,7 @@ export const Status = {
   pathInvalid: 0x04,
   pathUnknown: 0x05,
   partialData: 0x06,
+  connectionLost: 0x07,
   serviceUnsupported: 0x08,
   replyTooLarge: 0x11,
   embeddedError: 0x1e,

@@ -120,13 +120,15 @@ export class TagAccess {
     }
     assertValueFits(value, dataType);
     const request = createWriteRequest(nodeId, nodeType.typeId, value);
-    try {
-      return toWriteOutcome(await this.channel.send(request, { write: options }));
-    } catch (error) {
+    const statusCode = await this.channel.send(request, { write: options }).catch((error) => {
       // An aborted response says nothing about the request.
       if (!(error instanceof StatusError) || error.isResponseAborted) throw error;
-      return toWriteOutcome(error.statusCode);
-    }
+      return error.statusCode;
+    });
+    const outcome = toWriteOutcome(statusCode);
+    // The type may have changed on a node that no scan reads, such as the target of a release.
+    if (outcome.result === 'Refused') this.lastReadTypes.delete(formatNodeId(nodeId));
+    return outcome;
   }
 
   /** A node that is write-only or has no value yet still declares its type. */

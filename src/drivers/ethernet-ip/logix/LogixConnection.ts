@@ -112,7 +112,9 @@ export class LogixConnection {
     this.isIdle = false;
     const replyBytes = await this.session.sendConnected(this.connectionId, message, options);
     const reply = decodeReply(replyBytes, message[0]!);
-    if (reply.status === Status.connectionFailure) throw createSessionError(reply);
+    if (reply.status === Status.connectionFailure || reply.status === Status.connectionLost) {
+      throw createSessionError(reply);
+    }
     return reply;
   }
 

@@ -113,6 +113,14 @@ test.each([
   expect(server.writeLog).toHaveLength(writeCount);
 });
 
+test('a write whose connection a bridge has lost is Unconfirmed, and ends the session', async () => {
+  const { server, failures, writeValue } = await connectSpeed('DINT');
+  server.interceptReply = (reply, request) =>
+    request[0] === 0x4d ? parseHex('CD 00 07 00') : reply;
+  expect(await writeValue('Speed', 'Int32', 1)).toBe('Unconfirmed: faults.notConfirmed');
+  expect(failures).toHaveLength(1);
+});
+
 test('a write that is blocked after its type read is not sent', async () => {
   const { writeValue, takeRequests } = await connectSpeed('DINT');
   const getBlockReason = () => ({ key: 'faults.closed' });
