@@ -22,7 +22,7 @@ export interface FaultProxyOptions {
   clock: Clock;
   fault: Fault | null;
   /** Called when the device has accepted a connect or carried out a request. */
-  onExchange(): void;
+  onExchange(isClientWaiting: boolean): void;
 }
 
 export class FaultProxy implements TcpTransport {
@@ -88,7 +88,7 @@ export class FaultProxy implements TcpTransport {
     this.exchangeCount += 1;
     if (isFaulty && fault.isOnRequest && !(yield* this.interrupt(link, fault))) return false;
     const reply = await execute();
-    onExchange();
+    onExchange(!link.isClientClosed);
     if (!reply) {
       await link.reset();
       return false;

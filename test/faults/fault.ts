@@ -22,10 +22,10 @@ export interface Fault {
   random: Random;
 }
 
-/** phases holds the phase of each exchange of a run without a fault. */
+/** phases holds the phase of each exchange of a run without a fault; null for a closing frame. */
 export function chooseFault(
   { kind, phase, seed }: { kind: FaultKind; phase: Phase; seed: number },
-  phases: readonly Phase[],
+  phases: readonly (Phase | null)[],
 ): Fault {
   // Consecutive seeds would start the generator with almost equal numbers.
   const random = createRandom(Math.imul(seed, 0x9e37_79b1) >>> 0);

@@ -13,6 +13,8 @@ const MAX_RECOVERY_MS = 30_000;
 /** The first reveals a press that arrived late, and the second follows its release. */
 const RECOVERY_SCAN_COUNT = 2;
 
+export type ReleaseCause = 'lift' | 'background';
+
 export interface ScenarioTags {
   sensors: DeviceTag[];
   setpoint: DeviceTag;
@@ -24,6 +26,8 @@ export interface ScenarioOptions extends ScenarioTags {
   params?: object;
   device: TestDevice;
   security: OpcUaSecurity;
+  /** What ends the press: the finger lifts, or the app spends a moment in the background. */
+  releaseCause: ReleaseCause;
 }
 
 export interface WriteAttempt {
@@ -41,22 +45,23 @@ export async function runScenario(options: ScenarioOptions, fault: Fault | null)
   device.setValue(setpoint, 0);
   device.setValue(jog, false);
 
-  const phases: Phase[] = [];
+  const phases: (Phase | null)[] = [];
   const deviceWrites: { address: string; value: DeviceValue | null }[] = [];
-  const onExchange = (): void => {
+  const onExchange = (isClientWaiting: boolean): void => {
     const addresses = device.takeWrittenAddresses();
     for (const address of addresses) {
       const tag = tags.find((candidate) => candidate.address === address);
       deviceWrites.push({ address, value: tag ? device.getValue(tag) : null });
     }
     const isConnected = session.connections.get()[0]?.state === 'Connected';
-    phases.push(addresses.length > 0 ? 'write' : isConnected ? 'read' : 'connect');
+    const phase = addresses.length > 0 ? 'write' : isConnected ? 'read' : 'connect';
+    phases.push(isClientWaiting ? phase : null);
   };
   const devicePort = device.port;
   const proxy = await FaultProxy.start({ protocol, devicePort, clock, fault, onExchange });
   const connection = { protocol, params, port: proxy.server.port, pollMs: POLL_MS };
   const dependencies = { clock, security, transport: proxy };
-  const { runtime, session } = startDeviceSession(dependencies, connection, tags);
+  const { runtime, session, isActive } = startDeviceSession(dependencies, connection, tags);
   const checker = new ValueChecker(clock, device, session, sensors);
 
   /** Ends with the requests of the last tick in flight, so the next action competes with them. */
@@ -83,8 +88,11 @@ export async function runScenario(options: ScenarioOptions, fault: Fault | null)
     attempts.push({ address: jog.address, value: true, outcome: press.outcome });
     await runFor(2 * TICK_MS);
     writeSetpoint(102);
-    press.release();
-    await runFor(2 * TICK_MS);
+    if (options.releaseCause === 'lift') press.release();
+    else isActive.set(false);
+    await runFor(TICK_MS);
+    isActive.set(true);
+    await runFor(TICK_MS);
     const scriptPhases = [...phases];
 
     const isInTime = (): boolean => clock.getMonotonicMs() < MAX_RECOVERY_MS;
