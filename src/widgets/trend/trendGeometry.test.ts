@@ -44,3 +44,12 @@ test('a range is never empty and keeps a fixed limit', () => {
     ),
   );
 });
+
+test.each([
+  [-1.7e308, 1.7e308],
+  [0, 5e-324],
+])('the extreme values %d and %d give a path of finite numbers', (...values) => {
+  const samples = createSamples(values);
+  const { line } = createSeriesPaths(samples, PLOT, [0, 1], calculateValueRange([samples], {}), 1);
+  expect(line).not.toMatch(/NaN|Infinity/);
+});

@@ -4,6 +4,9 @@ import type { TrendSample } from '../../runtime/tagValue';
 
 export type Interval = readonly [number, number];
 
+/** Beyond it, the span of an axis overflows. A Float64 in the wrong byte order has such values. */
+const MAX_AXIS_MAGNITUDE = 1e300;
+
 /** Keeps one sample before the window, so that the line enters from the left edge. */
 export function selectWindowSamples(
   samples: readonly TrendSample[],
@@ -18,10 +21,19 @@ export function calculateValueRange(
   series: readonly (readonly TrendSample[])[],
   limits: { min?: number; max?: number },
 ): Interval {
-  const values = series.flatMap((samples) => samples.flatMap((sample) => sample.v ?? []));
-  let low = limits.min ?? Math.min(limits.max ?? Infinity, ...(values.length > 0 ? values : [0]));
-  let high = limits.max ?? Math.max(low, ...values);
-  if (low === high) {
+  let [lowestValue, highestValue] = [Infinity, -Infinity];
+  for (const samples of series) {
+    for (const { v } of samples) {
+      if (v === null) continue;
+      const value = clamp(v, -MAX_AXIS_MAGNITUDE, MAX_AXIS_MAGNITUDE);
+      lowestValue = Math.min(lowestValue, value);
+      highestValue = Math.max(highestValue, value);
+    }
+  }
+  const isEmpty = lowestValue > highestValue;
+  let low = limits.min ?? Math.min(limits.max ?? Infinity, isEmpty ? 0 : lowestValue);
+  let high = limits.max ?? Math.max(low, highestValue);
+  if (high - low < 1 / MAX_AXIS_MAGNITUDE) {
     const margin = Math.max(1, Math.abs(low) / 100);
     if (limits.min === undefined) low -= margin;
     if (limits.max === undefined) high += margin;
