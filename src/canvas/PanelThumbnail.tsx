@@ -39,17 +39,14 @@ export const PanelThumbnail = memo(function PanelThumbnail({
       ) : (
         <WidgetDataContext value={dataSource}>
           {widgets.map((widget) => (
-            <View
+            <WidgetView
               key={widget.id}
-              style={[styles.widget, { left: widget.x * scale, top: widget.y * scale }]}
-            >
-              <WidgetView
-                widget={widget}
-                panelBackground={panel.background}
-                scale={scale}
-                visibleRect={widget.h > visibleRect.h ? visibleRect : undefined}
-              />
-            </View>
+              isDecorative
+              widget={widget}
+              panelBackground={panel.background}
+              scale={scale}
+              visibleRect={widget.h > visibleRect.h ? visibleRect : undefined}
+            />
           ))}
         </WidgetDataContext>
       )}
@@ -59,5 +56,4 @@ export const PanelThumbnail = memo(function PanelThumbnail({
 
 const styles = StyleSheet.create({
   thumbnail: { overflow: 'hidden', pointerEvents: 'none' },
-  widget: { position: 'absolute' },
 });

@@ -1,5 +1,5 @@
 // What is on screen of a panel, laid out at the committed zoom so that it is drawn sharp.
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { intersectRects, type Rect } from '../domain/geometry';
 import type { Panel } from '../domain/panel';
@@ -28,6 +28,15 @@ export const WidgetLayer = memo(function WidgetLayer({
   ...widgetProps
 }: WidgetLayerProps): ReactElement {
   const visibleRect = useMemo(() => toPanelRect(viewport, screenRect), [viewport, screenRect]);
+  // A drag can bring a selected widget on screen, which only that widget's CanvasWidget notices.
+  const { previewRects } = widgetProps;
+  const isDragging = useSyncExternalStore(
+    previewRects.subscribe,
+    () => previewRects.get().size > 0,
+  );
+  const widgets = panel.widgets.filter(
+    (widget) => isDragging || intersectRects(widget, visibleRect),
+  );
   const panelRect = toScreenRect(viewport, { x: 0, y: 0, w: panel.width, h: panel.height });
   const backgroundRect = intersectRects(panelRect, screenRect);
   return (
@@ -46,7 +55,7 @@ export const WidgetLayer = memo(function WidgetLayer({
         </View>
       )}
       <View collapsable={false} style={[styles.layer, createFrameStyle(panelRect)]}>
-        {panel.widgets.map((widget) => (
+        {widgets.map((widget) => (
           <CanvasWidget
             key={widget.id}
             widget={widget}

@@ -1,11 +1,23 @@
 // The WidgetDataSource of a project. It stays the same object while widgets are edited, because a
 // new source renders every widget.
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { indexTags } from '../domain/documentQueries';
+import type { MessageKey } from '../domain/message';
 import type { ProjectDocument } from '../domain/projectDocument';
 import { useAppServices } from '../hooks/useAppServices';
 import { useLocale } from '../hooks/useLocale';
-import type { LiveWidgetData, WidgetDataSource } from '../widgets/WidgetDataSource';
+import type { LiveWidgetData, Translate, WidgetDataSource } from '../widgets/WidgetDataSource';
+
+/** Hundreds of widgets ask for the same few texts on every change, and i18next caches none. */
+function memoizeTranslate(translate: Translate): Translate {
+  const texts = new Map<MessageKey, string>();
+  return (key) => {
+    const text = texts.get(key) ?? translate(key);
+    texts.set(key, text);
+    return text;
+  };
+}
 
 /** Without live, widgets show sample values. */
 export function useProjectDataSource(
@@ -13,7 +25,9 @@ export function useProjectDataSource(
   live?: LiveWidgetData,
 ): WidgetDataSource {
   const { images } = useAppServices();
+  const { t } = useTranslation();
   const { decimalSeparator } = useLocale();
+  const loadImageUri = useCallback((imageHash: string) => images.getImageUri(imageHash), [images]);
   const panelNamesJson = JSON.stringify(panels.map(({ id, name }) => [id, name]));
   return useMemo(() => {
     const tagIndex = indexTags(connections);
@@ -21,9 +35,10 @@ export function useProjectDataSource(
     return {
       getTag: (tagId) => tagIndex.get(tagId)?.tag,
       getPanelName: (panelId) => panelNames.get(panelId),
-      loadImageUri: (imageHash) => images.getImageUri(imageHash),
+      loadImageUri,
+      translate: memoizeTranslate(t as Translate),
       decimalSeparator,
       live,
     };
-  }, [connections, decimalSeparator, images, live, panelNamesJson]);
+  }, [connections, decimalSeparator, live, loadImageUri, panelNamesJson, t]);
 }

@@ -1,7 +1,10 @@
 // Everything that a widget shows besides its own props.
 import type { Alarm } from '../domain/alarm';
+import type { MessageKey } from '../domain/message';
 import type { Tag } from '../domain/tag';
 import type { TagValueSource, TrendSample } from '../runtime/tagValue';
+
+export type Translate = (key: MessageKey) => string;
 
 /** What Runtime knows about one widget. */
 export interface WidgetStatus {
@@ -34,6 +37,7 @@ export interface WidgetDataSource {
   getPanelName(panelId: string): string | undefined;
   /** Resolves to null if this device does not have the image. */
   loadImageUri(imageHash: string): Promise<string | null>;
+  translate: Translate;
   decimalSeparator: string;
   /** Absent in design mode and in thumbnails, where widgets show sample values. */
   live?: LiveWidgetData;

@@ -23,7 +23,13 @@ const subscribeToNothing = () => () => undefined;
 function renderWidget(
   fields,
   values,
-  { status = {}, isBound = true, imageUri = null, ...viewProps } = {},
+  {
+    status = {},
+    isBound = true,
+    imageUri = null,
+    onSubscribe = () => undefined,
+    ...viewProps
+  } = {},
 ) {
   const role = getWidgetDefinition(fields.type).bindings[0]?.role;
   const widget = buildWidget({
@@ -33,7 +39,7 @@ function renderWidget(
   const observable = createObservable(values);
   const live = values && {
     getValue: (tagId) => observable.get()[tagId],
-    subscribe: (_tagId, listener) => observable.subscribe(listener),
+    subscribe: (_tagId, listener) => (onSubscribe(), observable.subscribe(listener)),
     getTrendSamples: () => [],
     getWallMs: () => 0,
     subscribeToTime: subscribeToNothing,
@@ -44,6 +50,7 @@ function renderWidget(
     getTag: () => ({ name: 'Flow', unit: 'l/s' }),
     getPanelName: () => undefined,
     loadImageUri: async () => imageUri,
+    translate: i18n.t,
     decimalSeparator: '.',
     live,
   };
@@ -58,7 +65,7 @@ function renderWidget(
     </I18nextProvider>,
   );
   onRender.mockClear();
-  return { onRender, setValues: (nextValues) => act(() => observable.set(nextValues)) };
+  return { onRender, setValues: (...updates) => act(() => updates.forEach(observable.set)) };
 }
 
 function listIconNames() {
@@ -80,6 +87,35 @@ test('a change below the displayed decimals renders nothing', () => {
   const { onRender, setValues } = renderWidget({ type: 'dialGauge' }, { main: createGood(4.21) });
   setValues({ main: createGood(4.24) });
   expect(onRender).not.toHaveBeenCalled();
+});
+
+test('of values that arrive before the next render, only the last is rendered', () => {
+  const { onRender, setValues } = renderWidget({ type: 'numericDisplay' }, { main: createGood(0) });
+  setValues(...Array.from({ length: 100 }, (_, index) => ({ main: createGood(index + 1) })));
+  expect(onRender).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('100.0 l/s')).toBeTruthy();
+});
+
+test('a value that turns Bad between the render and the subscription shows as Bad', () => {
+  const values = { main: createGood(1) };
+  renderWidget({ type: 'numericDisplay' }, values, { onSubscribe: () => (values.main = BAD) });
+  expect(screen.getByLabelText('Flow: no value')).toBeTruthy();
+});
+
+test('a trend marks one Bad series at once', () => {
+  const { setValues } = renderWidget(
+    { type: 'trend', w: 360, h: 144, bindings: { series2: 'other' } },
+    { main: createGood(1), other: createGood(2) },
+  );
+  setValues({ main: createGood(1), other: BAD });
+  expect(screen.getByText('? Flow')).toBeTruthy();
+});
+
+test('a decorative widget has no role or label', () => {
+  renderWidget({ type: 'button' }, undefined, { isDecorative: true });
+  expect(screen.getByText('Flow')).toBeTruthy();
+  expect(screen.queryByRole('button')).toBeNull();
+  expect(screen.queryByLabelText(/Flow/)).toBeNull();
 });
 
 test.each(BOUND_TYPES)('a %s with a Bad value shows "?" and never "Off"', (type) => {

@@ -4,7 +4,6 @@ import type { Role } from 'react-native';
 import type { WidgetOf, WidgetType } from './definitions';
 import type { Palette } from './drawing/palette';
 import type { WidgetLayout } from './frame/layoutWidget';
-import type { Translate } from './reading/describeReading';
 import type { WidgetReading } from './reading/readWidget';
 import type { WidgetDataSource } from './WidgetDataSource';
 
@@ -24,7 +23,6 @@ export interface WidgetContent extends WidgetLayout {
   /** The color directly behind the body. */
   background: string;
   source: WidgetDataSource;
-  translate: Translate;
 }
 
 export interface WidgetComponentProps<Type extends WidgetType> extends WidgetContent {

@@ -64,7 +64,7 @@ export function Equipment({
     caption,
     valueText,
     detailScale,
-    translate,
+    source,
   } = content;
   const isFaulted = reading.fault === 'active';
   const fontSize = props.fontSize ?? 11.5 * detailScale;
@@ -91,7 +91,7 @@ export function Equipment({
         <SymbolLabel
           rect={{ x: 0, y: labelY, w, h: labelHeight }}
           caption={hasLabel ? caption : ''}
-          stateText={isFaulted ? translate('widgets.states.fault') : stateText}
+          stateText={isFaulted ? source.translate('widgets.states.fault') : stateText}
           color={isFaulted ? palette.danger : (props.textColor ?? palette.caption)}
           fontSize={fontSize}
         />

@@ -1,23 +1,22 @@
-// What surrounds every widget's body: card, caption, hatching, dimming and markers.
-import type { ReactElement, ReactNode } from 'react';
+// A widget's body with what surrounds it: card, caption, hatching, dimming and markers.
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Rect } from '../../domain/geometry';
+import { getComponentEntry } from '../components';
 import type { Widget } from '../definitions';
 import { Box } from '../drawing/Box';
 import { createSquare, insetRect } from '../drawing/DrawingContext';
-import { FittedText } from '../drawing/FittedText';
 import { Glyph } from '../drawing/Glyph';
 import type { FrameKind, WidgetContent } from '../widgetComponent';
+import { CardFace } from './CardFace';
 import { Hatching } from './Hatching';
-import { CAPTION_FONT_SIZE, CARD_RADIUS, MARKER_SIZE } from './layoutWidget';
+import { CARD_RADIUS, MARKER_SIZE } from './layoutWidget';
 import { getAlarmMarker, listMarkers } from './listMarkers';
 import { QuestionBadge } from './QuestionBadge';
 
 interface WidgetFrameProps {
   widget: Widget;
-  kind: FrameKind;
   content: WidgetContent;
-  children: ReactNode;
 }
 
 /** A button keeps its text readable, because Stop must stay usable without a value. */
@@ -28,8 +27,13 @@ function placeBadge(kind: FrameKind, { body, detailScale }: WidgetContent): Rect
   return createSquare(body.x + body.w / 2, centerY, kind === 'symbol' ? side * 0.8 : side);
 }
 
-export function WidgetFrame({ widget, kind, content, children }: WidgetFrameProps): ReactElement {
-  if (kind === 'none') return <>{children}</>;
+export const WidgetFrame = memo(function WidgetFrame({
+  widget,
+  content,
+}: WidgetFrameProps): ReactElement {
+  const { Component, frame: kind } = getComponentEntry(widget.type);
+  const body = <Component {...content} widget={widget} />;
+  if (kind === 'none') return body;
   const { w, h, props } = widget;
   const { reading, palette, background, caption, captionRect, detailScale } = content;
   const hasCard = 'hasCard' in props && props.hasCard;
@@ -44,37 +48,21 @@ export function WidgetFrame({ widget, kind, content, children }: WidgetFrameProp
 
   return (
     <>
-      {hasCard && (
-        <Box
-          x={0}
-          y={0}
+      {(hasCard || captionRect) && (
+        <CardFace
           w={w}
           h={h}
           radius={radius}
-          fill={background}
-          stroke={alarmColor ?? palette.border}
-          strokeWidth={alarmColor ? 2 : 1}
+          palette={palette}
+          fill={hasCard ? background : undefined}
+          alarmColor={alarmColor}
+          caption={caption}
+          captionRect={kind === 'chart' ? undefined : captionRect}
+          captionEndX={isBesideCaption ? w - markerInset - markers.length * markerSize : Infinity}
+          detailScale={detailScale}
         />
       )}
-
-      {captionRect && kind !== 'chart' && (
-        <FittedText
-          {...captionRect}
-          w={Math.min(
-            captionRect.w,
-            isBesideCaption ? w - markerInset - markers.length * markerSize - captionRect.x : w,
-          )}
-          text={caption}
-          color={palette.caption}
-          maxFontSize={CAPTION_FONT_SIZE * detailScale}
-          overflow="truncate"
-        />
-      )}
-      {isDimmed ? (
-        <View style={[StyleSheet.absoluteFill, styles.dimmed]}>{children}</View>
-      ) : (
-        children
-      )}
+      {isDimmed ? <View style={[StyleSheet.absoluteFill, styles.dimmed]}>{body}</View> : body}
       {isBad && <Hatching w={w} h={h} radius={radius} color={palette.hatch} />}
       {isBad && <QuestionBadge {...placeBadge(kind, content)} palette={palette} />}
       {markers.flatMap((marker, index) => {
@@ -88,6 +76,6 @@ export function WidgetFrame({ widget, kind, content, children }: WidgetFrameProp
       })}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ dimmed: { opacity: 0.6 } });

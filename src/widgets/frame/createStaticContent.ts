@@ -2,19 +2,17 @@
 import { getComponentEntry } from '../components';
 import { getWidgetDefinition, type Widget } from '../definitions';
 import { selectPalette } from '../drawing/palette';
-import type { Translate } from '../reading/describeReading';
 import type { WidgetContent } from '../widgetComponent';
 import type { WidgetDataSource } from '../WidgetDataSource';
 import { getWidgetCaption, getWidgetUnit } from '../widgetOperations';
 import { calculateDetailScale, layoutCard } from './layoutWidget';
 
-export type StaticContent = Omit<WidgetContent, 'reading' | 'valueText'>;
+type StaticContent = Omit<WidgetContent, 'reading' | 'valueText'>;
 
 export function createStaticContent(
   widget: Widget,
   panelBackground: string,
   source: WidgetDataSource,
-  translate: Translate,
 ): StaticContent {
   const { props, bindings, w, h } = widget;
   const definition = getWidgetDefinition(widget.type);
@@ -23,7 +21,7 @@ export function createStaticContent(
   const tag = tagId ? source.getTag(tagId) : undefined;
   const panelName =
     'targetPanelId' in props && props.targetPanelId && source.getPanelName(props.targetPanelId);
-  const defaultCaption = panelName || tag?.name || translate(definition.shortNameKey);
+  const defaultCaption = panelName || tag?.name || source.translate(definition.shortNameKey);
 
   const detailScale = calculateDetailScale(widget, definition.defaultSize);
   const isCard = 'hasCard' in props;
@@ -46,6 +44,5 @@ export function createStaticContent(
     palette: selectPalette(background),
     background,
     source,
-    translate,
   };
 }

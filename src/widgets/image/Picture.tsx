@@ -10,7 +10,7 @@ export function Picture({
   widget: { props },
   body,
   palette,
-  source,
+  source: { loadImageUri },
 }: WidgetComponentProps<'image'>): ReactElement {
   const { imageHash } = props;
   const { scale } = useContext(DrawingContext);
@@ -22,11 +22,11 @@ export function Picture({
     const finishLoading = (uri: string | null): void => {
       if (isCurrent) setLoaded({ imageHash, uri });
     };
-    source.loadImageUri(imageHash).then(finishLoading, () => finishLoading(null));
+    loadImageUri(imageHash).then(finishLoading, () => finishLoading(null));
     return () => {
       isCurrent = false;
     };
-  }, [imageHash, source]);
+  }, [imageHash, loadImageUri]);
 
   const uri = loaded?.imageHash === imageHash ? loaded.uri : undefined;
   if (imageHash && uri) {

@@ -1,13 +1,11 @@
 // A reading in words, for the screen and for screen readers.
 import { formatNumber } from '../../domain/formatNumber';
-import type { MessageKey } from '../../domain/message';
 import type { DisplayValue } from '../../runtime/tagValue';
 import type { Widget } from '../definitions';
 import { getOnOffState, type OnOffState } from '../onOffState';
 import type { OnOffValues, WidgetState } from '../propSchemas';
+import type { Translate } from '../WidgetDataSource';
 import type { WidgetReading } from './readWidget';
-
-export type Translate = (key: MessageKey) => string;
 
 export function findState(
   states: readonly WidgetState[],

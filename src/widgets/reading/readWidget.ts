@@ -19,11 +19,14 @@ export interface WidgetReading extends Omit<WidgetStatus, 'isViewOnly'> {
   threshold?: Threshold;
   fault?: 'active' | 'unknown';
   isDisabled?: boolean;
+  /** A trend marks each Bad series, so it renders when one of these changes. */
+  seriesQualities?: string;
 }
 
 interface RoleReading {
   quality: Quality;
   value: DisplayValue | null;
+  seriesQualities?: string;
 }
 
 const BAD_READING: RoleReading = { quality: 'Bad', value: null };
@@ -49,7 +52,8 @@ function readTrend(widget: Widget, live: LiveWidgetData | undefined): RoleReadin
   const qualities = SERIES_ROLES.flatMap((role) => readRole(widget, role, live, 0)?.quality ?? []);
   if (qualities.length === 0) return live ? BAD_READING : EMPTY_READING;
   if (qualities.every((quality) => quality === 'Bad')) return BAD_READING;
-  return { quality: qualities.includes('Uncertain') ? 'Uncertain' : 'Good', value: null };
+  const quality = qualities.includes('Uncertain') ? 'Uncertain' : 'Good';
+  return { quality, value: null, seriesQualities: qualities.join() };
 }
 
 function readValue(
@@ -82,12 +86,13 @@ export function readWidget(
   sampleValue: DisplayValue,
 ): WidgetReading {
   const { props, bindings } = widget;
-  const { quality, value } = readValue(widget, live, sampleValue);
+  const { quality, value, seriesQualities } = readValue(widget, live, sampleValue);
   const enable = readRole(widget, 'enable', live, true);
   const status = live?.getStatus(widget.id) ?? {};
   const isNumber = typeof value === 'number';
   return {
     quality,
+    seriesQualities,
     value: isNumber && 'decimals' in props ? roundHalfAwayFromZero(value, props.decimals) : value,
     threshold:
       live && isNumber && 'thresholds' in props

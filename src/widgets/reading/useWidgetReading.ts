@@ -1,49 +1,51 @@
-// Subscribes a widget to its own tags and status.
+// Subscribes a widget to its own tags and status. Only the latest reading is kept, so values that
+// arrive faster than they render are dropped.
 import { useMemo, useSyncExternalStore } from 'react';
-
+import type { Observable } from '../../domain/observable';
 import { listBindings } from '../../domain/references';
-import type { DisplayValue } from '../../runtime/tagValue';
 import type { Widget } from '../definitions';
-import type { LiveWidgetData } from '../WidgetDataSource';
+import type { WidgetDataSource } from '../WidgetDataSource';
 import { readWidget, type WidgetReading } from './readWidget';
+import { createSampleValue } from './sampleValues';
 
 /** readWidget sets the same keys every time. */
 function areReadingsEqual(first: WidgetReading, second: WidgetReading): boolean {
   return (Object.keys(first) as (keyof WidgetReading)[]).every((key) => first[key] === second[key]);
 }
 
-function createReadingStore(
+function observeReading(
   widget: Widget,
-  live: LiveWidgetData | undefined,
-  sampleValue: DisplayValue,
-): { subscribe(listener: () => void): () => void; get(): WidgetReading } {
-  let lastReading: WidgetReading | undefined;
+  { live, translate }: WidgetDataSource,
+  unit: string,
+): Observable<WidgetReading> {
+  const sampleValue = createSampleValue(widget, unit, translate('widgets.sampleText'));
+  let reading = readWidget(widget, live, sampleValue);
   return {
+    get: () => reading,
     subscribe(listener) {
-      const unsubscribers = live
-        ? [
-            live.subscribeToStatus(widget.id, listener),
-            ...listBindings(widget).map(([, tagId]) => live.subscribe(tagId, listener)),
-          ]
-        : [];
+      if (!live) return () => undefined;
+      function updateReading(): void {
+        const nextReading = readWidget(widget, live, sampleValue);
+        if (areReadingsEqual(nextReading, reading)) return;
+        reading = nextReading;
+        listener();
+      }
+      const unsubscribers = [
+        live.subscribeToStatus(widget.id, updateReading),
+        ...listBindings(widget).map(([, tagId]) => live.subscribe(tagId, updateReading)),
+      ];
+      // A value may have changed between the render and this subscription.
+      updateReading();
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-    },
-    get() {
-      const reading = readWidget(widget, live, sampleValue);
-      if (!lastReading || !areReadingsEqual(reading, lastReading)) lastReading = reading;
-      return lastReading;
     },
   };
 }
 
 export function useWidgetReading(
   widget: Widget,
-  live: LiveWidgetData | undefined,
-  sampleValue: DisplayValue,
+  source: WidgetDataSource,
+  unit: string,
 ): WidgetReading {
-  const store = useMemo(
-    () => createReadingStore(widget, live, sampleValue),
-    [widget, live, sampleValue],
-  );
-  return useSyncExternalStore(store.subscribe, store.get);
+  const observable = useMemo(() => observeReading(widget, source, unit), [widget, source, unit]);
+  return useSyncExternalStore(observable.subscribe, observable.get);
 }

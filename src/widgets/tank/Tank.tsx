@@ -18,7 +18,7 @@ export function Tank(content: WidgetComponentProps<'tank'>): ReactElement {
     valueText,
     unit,
     detailScale,
-    translate,
+    source,
   } = content;
   const labelHeight = props.isCaptionVisible && h >= MIN_LABELED_HEIGHT ? 18 * detailScale : 0;
   const vessel = { x: 0, y: 0, w, h: h - labelHeight };
@@ -81,7 +81,7 @@ export function Tank(content: WidgetComponentProps<'tank'>): ReactElement {
         <SymbolLabel
           rect={{ x: 0, y: vessel.h + 2, w, h: labelHeight - 2 }}
           caption={caption}
-          stateText={isFaulted ? translate('widgets.states.fault') : ''}
+          stateText={isFaulted ? source.translate('widgets.states.fault') : ''}
           color={isFaulted ? palette.danger : palette.caption}
           fontSize={11.5 * detailScale}
         />

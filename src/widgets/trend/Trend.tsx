@@ -1,7 +1,7 @@
 // Draws up to four series over a time window, with gaps where a value was Bad.
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
-import { useContext, type ReactElement } from 'react';
+import { useContext, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 import { formatNumber, roundHalfAwayFromZero } from '../../domain/formatNumber';
@@ -32,6 +32,8 @@ export function Trend(content: WidgetComponentProps<'trend'>): ReactElement {
   const { widget, body, captionRect, palette, reading, detailScale, source } = content;
   const { props } = widget;
   const { t } = useTranslation();
+  const { windowSeconds } = props;
+  const windowText = useMemo(() => describeWindow(windowSeconds, t), [windowSeconds, t]);
   const { scale } = useContext(DrawingContext);
   const { series, timeRange } = useTrendSeries(widget, source, palette);
   const [startMs, endMs] = timeRange;
@@ -70,14 +72,14 @@ export function Trend(content: WidgetComponentProps<'trend'>): ReactElement {
   const gridPath = AXIS_FRACTIONS.map(
     (fraction) => `M${plot.x} ${plot.y + plot.h * fraction}h${plot.w}`,
   ).join('');
-  const timeFormat = props.windowSeconds <= MAX_WINDOW_WITH_SECONDS ? 'HH:mm:ss' : 'HH:mm';
+  const timeFormat = windowSeconds <= MAX_WINDOW_WITH_SECONDS ? 'HH:mm:ss' : 'HH:mm';
   const markerWidth = listMarkers(reading, palette).length * MARKER_SIZE * detailScale;
 
   return (
     <>
       <TrendLegend
         rect={{ ...headerRect, w: headerRect.w - markerWidth }}
-        caption={captionRect ? props.caption || describeWindow(props.windowSeconds, t) : ''}
+        caption={captionRect ? props.caption || windowText : ''}
         series={props.isLegendVisible ? series.filter(({ name, isBad }) => name || isBad) : []}
         palette={palette}
         detailScale={detailScale}
