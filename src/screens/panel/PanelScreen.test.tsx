@@ -19,6 +19,7 @@ import {
 import { CANVAS_GESTURE_TEST_ID } from '../../canvas/useCanvasGesture';
 import { AppServicesContext } from '../../hooks/useAppServices';
 import type { RootRoutes } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
 import type * as WidgetViewModule from '../../widgets/WidgetView';
 import { PanelScreen } from './PanelScreen';
 
@@ -42,6 +43,8 @@ jest.mock('../../widgets/WidgetView', () => {
   };
 });
 
+jest.mock('@expo/vector-icons/MaterialIcons', () => () => null);
+
 const WINDOW = { width: 420, height: 800, scale: 3, fontScale: 1 };
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -63,7 +66,8 @@ function buildLargeDocument() {
   });
 }
 
-async function renderPanelScreen(mode: 'design' | 'run') {
+/** The panel opens at 100%, or with isFitted at the zoom that puts all 300 widgets on screen. */
+async function renderPanelScreen(mode: 'design' | 'run', { isFitted = false } = {}) {
   Dimensions.set({ window: WINDOW, screen: WINDOW });
   const { clock, device, i18n, services } = await createTestServices();
   const document = buildLargeDocument();
@@ -82,6 +86,9 @@ async function renderPanelScreen(mode: 'design' | 'run') {
       </AppServicesContext>
     </I18nextProvider>,
   );
+  // Only the first layout fits the panel, and design mode leaves a margin around it.
+  const side = mode === 'design' ? 4096 + 2 * spacing.md : 4096;
+  if (!isFitted) layOutCanvas(side, side);
   layOutCanvas(740);
   await act(() => clock.advance(0));
   mockRenderedIds.clear();
@@ -89,8 +96,8 @@ async function renderPanelScreen(mode: 'design' | 'run') {
   return { clock, device };
 }
 
-function layOutCanvas(height: number) {
-  const layout = { x: 0, y: 0, width: WINDOW.width, height };
+function layOutCanvas(height: number, width = WINDOW.width) {
+  const layout = { x: 0, y: 0, width, height };
   fireEvent(screen.getByTestId('panel-canvas'), 'layout', { nativeEvent: { layout } });
 }
 
@@ -111,7 +118,7 @@ async function pinch(zoomFactor: number) {
 }
 
 test('a pinch renders no widget until it ends, and then only those on screen', async () => {
-  await renderPanelScreen('run');
+  await renderPanelScreen('run', { isFitted: true });
   await sendTouches('Down', [0, 0], [10, 0]);
   for (const x of [30, 60, 100]) await sendTouches('Move', [0, 0], [x, 0]);
   expect(mockRenderedIds.size).toBe(0);
@@ -137,7 +144,7 @@ test('a changed tag renders only the widgets bound to it', async () => {
 });
 
 test('no Svg is larger than the screen at any zoom', async () => {
-  await renderPanelScreen('design');
+  await renderPanelScreen('design', { isFitted: true });
   for (const zoomFactor of [1, 3, 3, 3, 3]) {
     await pinch(zoomFactor);
     const sizes = screen.UNSAFE_getAllByType(Svg).map(({ props }) => props);
@@ -148,19 +155,15 @@ test('no Svg is larger than the screen at any zoom', async () => {
 
 test('a drag renders only the selection', async () => {
   await renderPanelScreen('design');
-  await pinch(10);
-  mockRenderedIds.clear();
-  // At this zoom of 100%, display0 spans (52, 120) to (212, 200).
-  await sendTouches('Down', [130, 160]);
-  for (const y of [180, 220, 260]) await sendTouches('Move', [130, y]);
-  await sendTouches('Up', [130, 260]);
+  // (90, 50) is on display0.
+  await sendTouches('Down', [90, 50]);
+  for (const y of [70, 110, 150]) await sendTouches('Move', [90, y]);
+  await sendTouches('Up', [90, 150]);
   expect([...mockRenderedIds]).toEqual(['display0']);
 });
 
 test('the Run and Design toggles remount no widget', async () => {
   const { clock } = await renderPanelScreen('design');
-  await pinch(10);
-  mockUnmountedIds.clear();
   for (const [label, canvasHeight] of [
     ['Run', 740],
     ['Design', 480],
