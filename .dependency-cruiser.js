@@ -22,7 +22,7 @@ module.exports = {
       name: 'app-imports-no-node-module',
       severity: 'error',
       from: { path: '^src/' },
-      to: { dependencyTypes: ['core'] },
+      to: { dependencyTypes: ['core'], dependencyTypesNot: ['type-only'] },
     },
     {
       name: 'only-entry-points-import-platform',
