@@ -20,6 +20,7 @@ const sharedOptions = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

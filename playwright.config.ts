@@ -1,4 +1,5 @@
 // End-to-end and acceptance tests, in the browser preview at phone size, with touch.
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/preview/findChromium';
 
@@ -8,7 +9,7 @@ export default defineConfig({
   globalSetup: './test/preview/buildPreview.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '50%',
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
