@@ -175,6 +175,52 @@ describe('Kepware', () => {
     expect(tags.map(({ description }) => description)).toEqual(['all are "0"', 'a "b", c']);
   });
 
+  test('Logix names, members, elements and bits', async () => {
+    const { lines } = await importRows(
+      'Logix',
+      'A,Line_Speed,Float',
+      'B,PROGRAM:Main.Motor.Running,Boolean',
+      'C,"Grid[1,2]",Long',
+      'D,Flags.3,Boolean',
+    );
+    expect(lines).toEqual([
+      'A Line_Speed Float32',
+      'B PROGRAM:Main.Motor.Running Bool',
+      'C Grid[1,2] Int32',
+      'D Flags.3 Bool',
+    ]);
+  });
+
+  test('a Logix array and a string with a length are skipped', async () => {
+    const { lines, skipped } = await importRows(
+      'Logix',
+      'A,Line_Speed,Float',
+      'B,Step,Short',
+      'C,Counts[0]{4},Long Array',
+      'D,Label.DATA/82,String',
+    );
+    expect(lines).toHaveLength(2);
+    expect(skipped).toHaveLength(2);
+  });
+
+  test('MicroLogix words, bits, floats and timer members', async () => {
+    const { lines } = await importRows(
+      'Pccc',
+      'A,N7:0,Short',
+      'B,B3:1/4,Boolean',
+      'C,F8:2,Float',
+      'D,T4:0.ACC,Short',
+      'E,N7:1,Word',
+    );
+    expect(lines).toEqual([
+      'A N7:0 Int16',
+      'B B3:1/4 Bool',
+      'C F8:2 Float32',
+      'D T4:0.ACC Int16',
+      'E N7:1 UInt16',
+    ]);
+  });
+
   test('Modbus references, arrays, bits and strings', async () => {
     const { tags } = await importRows(
       'ModbusTcp',
