@@ -1,5 +1,5 @@
 // Shows the hosts and write targets that a file or sync brought, and asks for their acceptance.
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -12,7 +12,7 @@ import { useAppServices } from '../../hooks/useAppServices';
 import type { Review } from '../../services/acceptance/pendingReview';
 import { spacing } from '../../theme/tokens';
 import { PROTOCOL_ICONS } from '../connections/describeConnection';
-import { DOUBLE_TAP_GUARD_MS } from '../panel/run/ControlCommands';
+import { useIsArmed } from '../panel/run/useIsArmed';
 import { useAction } from '../sync/useAction';
 import { describeHost, describeTarget } from './describeReview';
 import { ReviewRow, type ReviewRowProps } from './ReviewRow';
@@ -27,14 +27,13 @@ interface ReviewSheetProps {
 
 export function ReviewSheet({ document, review, onClose }: ReviewSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { acceptance, clock, operatorLock } = useAppServices();
+  const { acceptance, operatorLock } = useAppServices();
   const { isBusy, run } = useAction();
   const { id: projectId, name } = document.project;
   // The list must not change under the finger that accepts it.
   useEffect(() => acceptance.usage.acquire(projectId), [acceptance, projectId]);
   // Accept appears where Replace was, so a double tap would accept the list unread.
-  const [isArmed, setIsArmed] = useState(false);
-  useEffect(() => clock.setTimer(DOUBLE_TAP_GUARD_MS, () => setIsArmed(true)), [clock]);
+  const isArmed = useIsArmed();
 
   async function accept(): Promise<void> {
     if (!(await operatorLock.authorize('changeOption'))) return;

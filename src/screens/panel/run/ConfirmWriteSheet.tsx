@@ -1,23 +1,21 @@
 // Asks before a guarded or clamped write, and names the value and its target.
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
-import { useAppServices } from '../../../hooks/useAppServices';
 import { getWidgetCaption } from '../../../widgets/widgetOperations';
-import { DOUBLE_TAP_GUARD_MS, type Confirmation } from './ControlCommands';
+import type { Confirmation } from './ControlCommands';
 import { useFormatControlValue } from './useFormatControlValue';
+import { useIsArmed } from './useIsArmed';
 
 export function ConfirmWriteSheet({ confirmation }: { confirmation: Confirmation }): ReactElement {
   const { widget, tag, connection, value, clampedFrom, answer } = confirmation;
   const { t } = useTranslation();
   const formatValue = useFormatControlValue(confirmation);
-  const { clock } = useAppServices();
   // The sheet opens under the finger, so a double tap would confirm it unread.
-  const [isArmed, setIsArmed] = useState(false);
-  useEffect(() => clock.setTimer(DOUBLE_TAP_GUARD_MS, () => setIsArmed(true)), [clock]);
+  const isArmed = useIsArmed();
 
   function formatQuestion(): string {
     if (value === null) return t('run.confirmation.pulse');

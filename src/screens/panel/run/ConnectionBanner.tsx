@@ -1,4 +1,5 @@
-// The state of the run's connections, in the top bar. A tap shows each one with its cause.
+// The state of the run's connections, in the top bar. A tap shows each one with its cause. A newer
+// revision on the server is announced here too, where it takes no room from the panel.
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { useFormatMessage } from '../../../hooks/useFormatMessage';
 import { useObservable } from '../../../hooks/useObservable';
 import type { RuntimeSession } from '../../../runtime/runtimeSession';
 import { darkColors, MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
+import { useSync } from '../../sync/useSync';
 import { ConnectionsSheet } from './ConnectionsSheet';
 import { summarizeConnections } from './summarizeConnections';
 import { useRetryClock } from './useRetryClock';
@@ -20,7 +22,12 @@ export function ConnectionBanner({ session }: { session: RuntimeSession }): Reac
   const connections = useObservable(session.connections);
   const nowMs = useRetryClock(connections);
   const { tone, message, otherProblemCount } = summarizeConnections(connections, nowMs);
+  const hasUpdate = useSync((sync) => sync.getStatus(session.projectId) === 'UpdateAvailable');
   const status = formatMessage(message);
+  const detail =
+    otherProblemCount > 0
+      ? t('run.banner.moreProblems', { count: otherProblemCount })
+      : hasUpdate && t('sync.statuses.UpdateAvailable.label');
   return (
     <>
       <Touchable
@@ -33,15 +40,15 @@ export function ConnectionBanner({ session }: { session: RuntimeSession }): Reac
           <AppText
             variant="label"
             color="onTopBar"
-            numberOfLines={otherProblemCount > 0 ? 2 : 3}
+            numberOfLines={detail ? 2 : 3}
             maxFontSizeMultiplier={1.3}
             style={styles.status}
           >
             {status}
           </AppText>
-          {otherProblemCount > 0 && (
+          {detail && (
             <AppText variant="caption" color="onTopBarSecondary" numberOfLines={1}>
-              {t('run.banner.moreProblems', { count: otherProblemCount })}
+              {detail}
             </AppText>
           )}
         </View>
@@ -50,6 +57,7 @@ export function ConnectionBanner({ session }: { session: RuntimeSession }): Reac
         <ConnectionsSheet
           connections={connections}
           nowMs={nowMs}
+          hasUpdate={hasUpdate}
           onRetry={(connectionId) => session.retryConnection(connectionId)}
           onClose={() => setIsSheetOpen(false)}
         />

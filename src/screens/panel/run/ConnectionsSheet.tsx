@@ -6,21 +6,24 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { useFormatMessage } from '../../../hooks/useFormatMessage';
 import type { SessionConnection } from '../../../runtime/connectionStatus';
 import { spacing } from '../../../theme/tokens';
+import { STATUS_APPEARANCE } from '../../sync/statusAppearance';
 import { calculateRetrySeconds, getConnectionTone } from './summarizeConnections';
 
 interface ConnectionsSheetProps {
   connections: readonly SessionConnection[];
   nowMs: number;
+  hasUpdate: boolean;
   onRetry(connectionId: string): void;
   onClose(): void;
 }
 
 export function ConnectionsSheet(props: ConnectionsSheetProps): ReactElement {
-  const { connections, nowMs, onRetry, onClose } = props;
+  const { connections, nowMs, hasUpdate, onRetry, onClose } = props;
   const { t } = useTranslation();
   const formatMessage = useFormatMessage();
   return (
@@ -65,6 +68,13 @@ export function ConnectionsSheet(props: ConnectionsSheetProps): ReactElement {
           </Card>
         );
       })}
+      {hasUpdate && (
+        <Notice
+          {...STATUS_APPEARANCE.UpdateAvailable}
+          title={t('sync.statuses.UpdateAvailable.label')}
+          text={t('sync.updateWhileRunning')}
+        />
+      )}
     </Sheet>
   );
 }

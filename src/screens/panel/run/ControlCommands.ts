@@ -155,7 +155,8 @@ export class ControlCommands {
     this.entry.set(null);
   }
 
-  private startDoubleTapGuard(): void {
+  /** Call when other controls have come under the user's finger. */
+  startDoubleTapGuard(): void {
     this.uncoveredAtMs = this.clock.getMonotonicMs();
   }
 

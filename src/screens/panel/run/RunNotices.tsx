@@ -1,4 +1,4 @@
-// Lasting conditions of a run. They sit below the canvas, where they move no control under a finger.
+// Lasting conditions of a run, below the canvas.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,8 +10,6 @@ import type { RuntimeSession } from '../../../runtime/runtimeSession';
 import { spacing } from '../../../theme/tokens';
 import { createThemedStyles } from '../../../theme/useTheme';
 import { useReviewAction } from '../../project-files/useReviewAction';
-import { UpdateNotice } from '../../sync/UpdateNotice';
-import { useSync } from '../../sync/useSync';
 
 interface RunNoticesProps {
   session: RuntimeSession;
@@ -23,12 +21,11 @@ export function RunNotices({ session, isPanelEmpty }: RunNoticesProps): ReactEle
   const formatMessage = useFormatMessage();
   const { left, right, bottom } = useSafeAreaInsets();
   const styles = useStyles();
-  const hasUpdate = useSync((sync) => sync.getStatus(session.projectId) === 'UpdateAvailable');
   const reviewAction = useReviewAction(session);
   const releases = useObservable(session.unconfirmedReleases);
   const writeBlock = useObservable(session.writeBlock);
   const hasStorageFault = useObservable(session.hasStorageFault);
-  const hasNotice = writeBlock || hasStorageFault || hasUpdate || isPanelEmpty;
+  const hasNotice = writeBlock || hasStorageFault || isPanelEmpty;
   if (releases.length === 0 && !hasNotice) return null;
   const tagNames = [...new Set(releases.map(({ tagName }) => tagName))];
   return (
@@ -51,7 +48,6 @@ export function RunNotices({ session, isPanelEmpty }: RunNoticesProps): ReactEle
             action={reviewAction}
           />
         )}
-        {hasUpdate && <UpdateNotice />}
         {isPanelEmpty && <Notice icon="info" text={t('run.emptyPanel')} />}
       </View>
     </View>

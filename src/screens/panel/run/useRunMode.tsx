@@ -39,7 +39,7 @@ export function useRunMode(context: PanelModeContext): RunMode {
   const session = useRuntimeSession(document, panel.id, isActive);
   const commands = useControlCommands(session, context);
   useWriteBlock(session, document);
-  useFitAroundBanners(context);
+  useFitAroundBanners(context, commands);
   const menu = useRunMenu(context);
   const alarms = useRunAlarms(session, context);
   const [statuses] = useState(() => new WidgetStatuses());

@@ -1,0 +1,11 @@
+// False just after a sheet has opened, so that the second half of a double tap cannot confirm it.
+import { useEffect, useState } from 'react';
+import { useAppServices } from '../../../hooks/useAppServices';
+import { DOUBLE_TAP_GUARD_MS } from './ControlCommands';
+
+export function useIsArmed(): boolean {
+  const { clock } = useAppServices();
+  const [isArmed, setIsArmed] = useState(false);
+  useEffect(() => clock.setTimer(DOUBLE_TAP_GUARD_MS, () => setIsArmed(true)), [clock]);
+  return isArmed;
+}
