@@ -30,8 +30,12 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    // These packages are installed by their own manifest, and Playwright's `use` is no React hook.
+    // The peers have their own manifest. A Playwright fixture takes a pattern and a `use` function.
     files: ['test/**', 'benchmarks/**'],
-    rules: { 'import/no-unresolved': 'off', 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      'import/no-unresolved': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': 'off',
+    },
   },
 ]);

@@ -18,7 +18,6 @@ export function startStillServer(port = 0): Promise<DemoModbusServer> {
 
 export const test = baseTest.extend<{ canvas: CanvasPage; server: DemoModbusServer }>({
   canvas: async ({ page }, use) => use(new CanvasPage(page)),
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
   server: async ({}, use) => {
     const server = await startStillServer();
     await use(server);

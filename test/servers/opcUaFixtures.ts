@@ -7,7 +7,6 @@ import { test as baseTest } from '../preview/fixtures';
 
 export const test = baseTest.extend<object, { opcUaServer: DemoOpcUaServer }>({
   opcUaServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
     async ({}, use) => {
       const server = await startDemoOpcUaServer({ host: '127.0.0.1', port: 0 });
       await use(server);
