@@ -63,14 +63,12 @@ export const cardProps = {
   hasCard: z.boolean().default(true),
   backgroundColor: optionalColorSchema,
 };
-export type CardProps = z.infer<z.ZodObject<typeof cardProps>>;
 
 export const numberFormatProps = {
   /** Empty shows the tag's unit. */
   unit: createTextSchema(MAX_UNIT_LENGTH),
   decimals: createIntegerSchema(0, 6, 'widgets.rules.decimals').default(1),
 };
-export type NumberFormatProps = z.infer<z.ZodObject<typeof numberFormatProps>>;
 
 export const rangeProps = { min: numberSchema.default(0), max: numberSchema.default(100) };
 export const optionalRangeProps = { min: numberSchema.optional(), max: numberSchema.optional() };
@@ -90,7 +88,6 @@ export const gaugeProps = {
   ...thresholdProps,
   fillColor: optionalColorSchema,
 };
-export type GaugeProps = z.infer<z.ZodObject<typeof gaugeProps>>;
 
 export const onOffValueProps = {
   onValue: numberSchema.default(1),
@@ -110,7 +107,6 @@ export const onOffProps = {
   onColor: optionalColorSchema,
   offColor: optionalColorSchema,
 };
-export type OnOffProps = z.infer<z.ZodObject<typeof onOffProps>>;
 
 export const controlProps = { requiresConfirmation: z.boolean().default(false) };
 
@@ -118,4 +114,3 @@ export const rotationProps = {
   /** Clockwise, in degrees. Text stays upright. */
   rotation: z.literal([0, 90, 180, 270]).default(0),
 };
-export type Rotation = z.infer<typeof rotationProps.rotation>;

@@ -7,8 +7,6 @@ import { defineWidget } from '../widgetDefinition';
 
 const propsSchema = z.object({ ...cardProps, ...gaugeProps }).refine(isRangeOrdered, RANGE_RULE);
 
-export type BarGaugeProps = z.infer<typeof propsSchema>;
-
 export const barGaugeDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.barGauge',
   shortNameKey: 'widgets.shortNames.barGauge',

@@ -7,8 +7,6 @@ import { defineWidget } from '../widgetDefinition';
 
 const propsSchema = z.object({ ...cardProps, ...gaugeProps }).refine(isRangeOrdered, RANGE_RULE);
 
-export type DialGaugeProps = z.infer<typeof propsSchema>;
-
 export const dialGaugeDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.dialGauge',
   shortNameKey: 'widgets.shortNames.dialGauge',

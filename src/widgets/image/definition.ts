@@ -16,8 +16,6 @@ const propsSchema = z.object({
   description: createTextSchema(MAX_CAPTION_LENGTH),
 });
 
-export type ImageProps = z.infer<typeof propsSchema>;
-
 export const imageDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.image',
   shortNameKey: 'widgets.names.image',

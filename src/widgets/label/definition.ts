@@ -14,8 +14,6 @@ const propsSchema = z.object({
   backgroundColor: optionalColorSchema,
 });
 
-export type LabelProps = z.infer<typeof propsSchema>;
-
 export const labelDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.label',
   shortNameKey: 'widgets.names.label',

@@ -9,8 +9,6 @@ const propsSchema = z
   .object({ ...cardProps, ...onOffProps })
   .refine(areOnOffValuesDistinct, ON_OFF_RULE);
 
-export type LampProps = z.infer<typeof propsSchema>;
-
 export const lampDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.lamp',
   shortNameKey: 'widgets.shortNames.lamp',

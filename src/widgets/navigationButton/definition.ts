@@ -18,8 +18,6 @@ const propsSchema = z.object({
   ...textStyleProps,
 });
 
-export type NavigationButtonProps = z.infer<typeof propsSchema>;
-
 export const navigationButtonDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.navigationButton',
   shortNameKey: 'widgets.shortNames.navigationButton',

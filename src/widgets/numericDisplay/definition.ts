@@ -7,8 +7,6 @@ import { defineWidget } from '../widgetDefinition';
 
 const propsSchema = z.object({ ...cardProps, ...numberFormatProps, ...thresholdProps });
 
-export type NumericDisplayProps = z.infer<typeof propsSchema>;
-
 export const numericDisplayDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.numericDisplay',
   shortNameKey: 'widgets.shortNames.numericDisplay',

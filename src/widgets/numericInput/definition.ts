@@ -21,8 +21,6 @@ const propsSchema = z
   .object({ ...cardProps, ...numberFormatProps, ...optionalRangeProps, ...controlProps })
   .refine(isRangeOrdered, RANGE_RULE);
 
-export type NumericInputProps = z.infer<typeof propsSchema>;
-
 export const numericInputDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.numericInput',
   shortNameKey: 'widgets.shortNames.numericInput',

@@ -13,8 +13,6 @@ const propsSchema = z.object({
   cornerRadius: createIntegerSchema(0, 2048, 'widgets.rules.cornerRadius').default(12),
 });
 
-export type RectangleProps = z.infer<typeof propsSchema>;
-
 export const rectangleDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.rectangle',
   shortNameKey: 'widgets.names.rectangle',

@@ -19,8 +19,6 @@ const propsSchema = z.object({
   ...controlProps,
 });
 
-export type SelectorProps = z.infer<typeof propsSchema>;
-
 export const selectorDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.selector',
   shortNameKey: 'widgets.names.selector',

@@ -37,8 +37,6 @@ const propsSchema = z
   })
   .refine(isRangeOrdered, RANGE_RULE);
 
-export type SliderProps = z.infer<typeof propsSchema>;
-
 export const sliderDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.slider',
   shortNameKey: 'widgets.names.slider',

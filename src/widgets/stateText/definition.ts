@@ -9,8 +9,6 @@ const MAX_STATE_COUNT = 32;
 
 const propsSchema = z.object({ ...cardProps, states: createStatesSchema(1, MAX_STATE_COUNT) });
 
-export type StateTextProps = z.infer<typeof propsSchema>;
-
 export const stateTextDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.stateText',
   shortNameKey: 'widgets.names.stateText',

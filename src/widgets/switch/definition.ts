@@ -16,8 +16,6 @@ const propsSchema = z
   .object({ ...cardProps, ...onOffProps, ...controlProps })
   .refine(areOnOffValuesDistinct, ON_OFF_RULE);
 
-export type SwitchProps = z.infer<typeof propsSchema>;
-
 export const switchDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.switch',
   shortNameKey: 'widgets.names.switch',

@@ -22,8 +22,6 @@ const propsSchema = z
   .object({ ...captionProps, ...textStyleProps, ...gaugeProps, ...rotationProps })
   .refine(isRangeOrdered, RANGE_RULE);
 
-export type TankProps = z.infer<typeof propsSchema>;
-
 export const tankDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.tank',
   shortNameKey: 'widgets.names.tank',

@@ -7,8 +7,6 @@ import { defineWidget } from '../widgetDefinition';
 
 const propsSchema = z.object(cardProps);
 
-export type TextDisplayProps = z.infer<typeof propsSchema>;
-
 export const textDisplayDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.textDisplay',
   shortNameKey: 'widgets.shortNames.textDisplay',

@@ -7,8 +7,6 @@ import { defineWidget } from '../widgetDefinition';
 
 const propsSchema = z.object({ ...cardProps, ...controlProps });
 
-export type TextInputProps = z.infer<typeof propsSchema>;
-
 export const textInputDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.textInput',
   shortNameKey: 'widgets.names.textInput',

@@ -34,8 +34,6 @@ const propsSchema = z
   })
   .refine(isRangeOrdered, RANGE_RULE);
 
-export type TrendProps = z.infer<typeof propsSchema>;
-
 export const trendDefinition = defineWidget(propsSchema, {
   nameKey: 'widgets.names.trend',
   shortNameKey: 'widgets.shortNames.trend',
