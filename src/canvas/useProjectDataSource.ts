@@ -3,7 +3,6 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { indexTags } from '../domain/documentQueries';
-import type { MessageKey } from '../domain/message';
 import type { ProjectDocument } from '../domain/projectDocument';
 import { useAppServices } from '../hooks/useAppServices';
 import { useLocale } from '../hooks/useLocale';
@@ -11,10 +10,11 @@ import type { LiveWidgetData, Translate, WidgetDataSource } from '../widgets/Wid
 
 /** Hundreds of widgets ask for the same few texts on every change, and i18next caches none. */
 function memoizeTranslate(translate: Translate): Translate {
-  const texts = new Map<MessageKey, string>();
-  return (key) => {
-    const text = texts.get(key) ?? translate(key);
-    texts.set(key, text);
+  const texts = new Map<string, string>();
+  return (key, params) => {
+    const cacheKey = params ? `${key} ${params.amount}` : key;
+    const text = texts.get(cacheKey) ?? translate(key, params);
+    texts.set(cacheKey, text);
     return text;
   };
 }

@@ -4,7 +4,7 @@ import type { MessageKey } from '../domain/message';
 import type { Tag } from '../domain/tag';
 import type { TagValueSource, TrendSample } from '../runtime/tagValue';
 
-export type Translate = (key: MessageKey) => string;
+export type Translate = (key: MessageKey, params?: { amount: number }) => string;
 
 /** What Runtime knows about one widget. */
 export interface WidgetStatus {

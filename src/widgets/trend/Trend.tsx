@@ -1,9 +1,7 @@
 // Draws up to four series over a time window, with gaps where a value was Bad.
 import { format } from 'date-fns/format';
-import type { TFunction } from 'i18next';
-import { useContext, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { G, Path } from 'react-native-svg';
+import { Fragment, memo, useContext, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
 import { formatNumber, roundHalfAwayFromZero } from '../../domain/formatNumber';
 import { Drawing } from '../drawing/Drawing';
 import { DrawingContext, insetRect } from '../drawing/DrawingContext';
@@ -12,6 +10,7 @@ import { measureText } from '../drawing/textMetrics';
 import { MARKER_SIZE } from '../frame/layoutWidget';
 import { listMarkers } from '../frame/listMarkers';
 import type { WidgetComponentProps } from '../widgetComponent';
+import type { Translate } from '../WidgetDataSource';
 import { calculateValueRange, createSeriesPaths } from './trendGeometry';
 import { TrendLegend } from './TrendLegend';
 import { useTrendSeries } from './useTrendSeries';
@@ -21,19 +20,21 @@ const TIME_ALIGNMENTS = ['left', 'center', 'right'] as const;
 const MAX_AXIS_DECIMALS = 9;
 const MAX_WINDOW_WITH_SECONDS = 300;
 
-function describeWindow(windowSeconds: number, t: TFunction): string {
+/** react-native-svg parses a Path's props on every render, also if they are unchanged. */
+const StaticPath = memo(Path);
+
+function describeWindow(windowSeconds: number, translate: Translate): string {
   if (windowSeconds % 3600 === 0)
-    return t('widgets.window.hours', { amount: windowSeconds / 3600 });
-  if (windowSeconds % 60 === 0) return t('widgets.window.minutes', { amount: windowSeconds / 60 });
-  return t('widgets.window.seconds', { amount: windowSeconds });
+    return translate('widgets.window.hours', { amount: windowSeconds / 3600 });
+  if (windowSeconds % 60 === 0)
+    return translate('widgets.window.minutes', { amount: windowSeconds / 60 });
+  return translate('widgets.window.seconds', { amount: windowSeconds });
 }
 
 export function Trend(content: WidgetComponentProps<'trend'>): ReactElement {
   const { widget, body, captionRect, palette, reading, detailScale, source } = content;
   const { props } = widget;
-  const { t } = useTranslation();
   const { windowSeconds } = props;
-  const windowText = useMemo(() => describeWindow(windowSeconds, t), [windowSeconds, t]);
   const { scale } = useContext(DrawingContext);
   const { series, timeRange } = useTrendSeries(widget, source, palette);
   const [startMs, endMs] = timeRange;
@@ -79,17 +80,19 @@ export function Trend(content: WidgetComponentProps<'trend'>): ReactElement {
     <>
       <TrendLegend
         rect={{ ...headerRect, w: headerRect.w - markerWidth }}
-        caption={captionRect ? props.caption || windowText : ''}
+        caption={
+          captionRect ? props.caption || describeWindow(windowSeconds, source.translate) : ''
+        }
         series={props.isLegendVisible ? series.filter(({ name, isBad }) => name || isBad) : []}
         palette={palette}
         detailScale={detailScale}
       />
       <Drawing {...insetRect(plot, 0, -1)}>
-        <Path d={gridPath} stroke={palette.track} strokeWidth={1} />
+        <StaticPath d={gridPath} stroke={palette.track} strokeWidth={1} />
         {series.map(({ role, samples, color }, index) => {
           const { line, area } = createSeriesPaths(samples, plot, timeRange, valueRange, scale);
           return (
-            <G key={role}>
+            <Fragment key={role}>
               {index === 0 && <Path d={area} fill={color} fillOpacity={0.13} />}
               <Path
                 d={line}
@@ -99,7 +102,7 @@ export function Trend(content: WidgetComponentProps<'trend'>): ReactElement {
                 strokeLinejoin="round"
                 strokeLinecap="round"
               />
-            </G>
+            </Fragment>
           );
         })}
       </Drawing>
