@@ -125,6 +125,16 @@ describe.each(Object.keys(SUITES))('%s', (suiteName) => {
       expect(new Set(results)).toEqual(new Set(['Confirmed']));
     });
 
+    test('a press that arrives after its own release is released again', async () => {
+      const { options, phases } = scenarios.lift;
+      // The press is the second write.
+      const exchangeIndex = phases.indexOf('write', phases.indexOf('write') + 1);
+      const fault = { kind: 'late', exchangeIndex, isOnRequest: true, delayMs: 13_000 };
+      const { deviceWrites } = await runScenario(options, fault);
+      const jogWrites = deviceWrites.filter(({ address }) => address === jog.address);
+      expect(jogWrites.map(({ value }) => value)).toEqual([false, true, false]);
+    });
+
     const cases = Array.from({ length: faultCount }, (_, seed) => ({
       kind: FAULT_KINDS[seed % FAULT_KINDS.length],
       phase: PHASES[seed % PHASES.length],
