@@ -125,6 +125,16 @@ describe('evaluation', () => {
     expect(session.alarms.findEntryForTags(['level']).priority).toBe('low');
   });
 
+  test('an acknowledged alarm keeps the marker from one of lower priority', async () => {
+    const { session, setLevel, getIds } = await startRun([
+      { priority: 'low' },
+      { priority: 'high' },
+    ]);
+    await setLevel(90);
+    session.alarms.acknowledge([getIds()[0]]);
+    expect(session.alarms.findEntryForTags(['level']).priority).toBe('high');
+  });
+
   test('stopping leaves no timer', async () => {
     const { session, clock, setLevel, getIds } = await startRun([{}, { onDelaySeconds: 60 }]);
     await setLevel(90);

@@ -26,6 +26,11 @@ function compareEntries(left: AlarmEntry, right: AlarmEntry): number {
   );
 }
 
+/** A marker shows how serious the condition is, whether or not it is acknowledged. */
+function compareMarkers(left: AlarmEntry, right: AlarmEntry): number {
+  return PRIORITY_RANKS[left.priority] - PRIORITY_RANKS[right.priority];
+}
+
 export class AlarmList {
   readonly entries = createObservable<readonly AlarmEntry[]>([]);
   readonly events = createEmitter<readonly AlarmEvent[]>();
@@ -60,7 +65,7 @@ export class AlarmList {
 
   findEntryForTags(tagIds: readonly string[]): AlarmEntry | null {
     const entries = tagIds.flatMap((tagId) => this.firstEntryByTagId.get(tagId) ?? []);
-    return entries.sort(compareEntries)[0] ?? null;
+    return entries.sort(compareMarkers)[0] ?? null;
   }
 
   setActive(subject: AlarmSubject, isActive: boolean, value: AlarmEntry['value'] = null): void {
@@ -111,7 +116,7 @@ export class AlarmList {
     this.hasChanged = false;
     const entries = this.listEntries().sort(compareEntries);
     this.firstEntryByTagId = new Map();
-    for (const entry of entries) {
+    for (const entry of [...entries].sort(compareMarkers)) {
       if (!entry.tag || entry.state === 'Shelved') continue;
       if (!this.firstEntryByTagId.has(entry.tag.id))
         this.firstEntryByTagId.set(entry.tag.id, entry);

@@ -50,7 +50,7 @@ export type AlarmEvent = z.infer<typeof alarmEventSchema>;
 export interface AlarmMonitor {
   /** Every alarm that is not Normal: unacknowledged first, shelved last, then by priority, newest. */
   readonly entries: Observable<readonly AlarmEntry[]>;
-  /** The first entry on any of tagIds that is not shelved. Stable until that entry changes. */
+  /** The entry of the highest priority on any of tagIds that is not shelved. */
   findEntryForTags(tagIds: readonly string[]): AlarmEntry | null;
   /** Pass the ids that the user saw, so that "all" never swallows an alarm that has just come. */
   acknowledge(entryIds: readonly string[]): void;
