@@ -1,6 +1,9 @@
 // The languages of the app, with their conventions for numbers and dates.
 import type { Locale } from 'date-fns';
+import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
 
 export interface LanguageInfo {
   /** In the language itself. */
@@ -11,6 +14,9 @@ export interface LanguageInfo {
 
 export const LANGUAGES = {
   en: { name: 'English', decimalSeparator: '.', dateLocale: enGB },
+  de: { name: 'Deutsch', decimalSeparator: ',', dateLocale: de },
+  fr: { name: 'Français', decimalSeparator: ',', dateLocale: fr },
+  es: { name: 'Español', decimalSeparator: ',', dateLocale: es },
 } satisfies Record<string, LanguageInfo>;
 
 export type Language = keyof typeof LANGUAGES;

@@ -1,4 +1,6 @@
-export const account = {
+import type { Catalog } from '../en';
+
+export const account: Catalog['account'] = {
   title: 'Konto',
   settingsHelp: 'Auf eigenem Server sichern und teilen',
   fields: {

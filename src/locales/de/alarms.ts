@@ -1,5 +1,7 @@
 // Alarm definitions, the alarms of a run, and the event log.
-export const alarms = {
+import type { Catalog } from '../en';
+
+export const alarms: Catalog['alarms'] = {
   title: 'Alarme',
   count_one: '{{count}} Alarm',
   count_other: '{{count}} Alarme',

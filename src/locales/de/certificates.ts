@@ -1,5 +1,7 @@
 // The trust prompt, the certificate manager, and certificate and key files.
-export const certificates = {
+import type { Catalog } from '../en';
+
+export const certificates: Catalog['certificates'] = {
   title: 'Zertifikate',
   settingsHelp: 'Vertrauenswürdige OPC UA-Server und diese App',
   details: {

@@ -1,4 +1,6 @@
-export const connections = {
+import type { Catalog } from '../en';
+
+export const connections: Catalog['connections'] = {
   add: 'Neue Verbindung',
   addSimulated: 'Simulierte Daten nutzen',
   advanced: 'Erweitert',

@@ -1,5 +1,7 @@
 // EtherNet/IP session faults and CIP statuses, for Logix and PCCC.
-export const ethernetIp = {
+import type { Catalog } from '../en';
+
+export const ethernetIp: Catalog['ethernetIp'] = {
   accessDenied: 'Zugriff verweigert. Prüfen Sie „External Access“ der Variablen.',
   connectionClosed: 'Die Steuerung hat die Verbindung geschlossen.',
   connectionInUse:

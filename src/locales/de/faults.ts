@@ -1,5 +1,7 @@
 // Faults that every protocol shares.
-export const faults = {
+import type { Catalog } from '../en';
+
+export const faults: Catalog['faults'] = {
   closed:
     'Das Gerät hat die Verbindung geschlossen. Möglicherweise erlaubt es nur wenige Verbindungen gleichzeitig.',
   hostNotFound:

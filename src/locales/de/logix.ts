@@ -1,5 +1,7 @@
 // Logix addresses and tag faults.
-export const logix = {
+import type { Catalog } from '../en';
+
+export const logix: Catalog['logix'] = {
   addressTooLong:
     'Dieser Variablenname ist zu lang. Legen Sie in der Steuerung einen Alias dafür an.',
   bitNeedsBool: 'Ein Bit einer Ganzzahl hat den Datentyp Bool.',

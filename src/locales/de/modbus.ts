@@ -1,5 +1,7 @@
 // Modbus TCP: addresses, exceptions and advice.
-export const modbus = {
+import type { Catalog } from '../en';
+
+export const modbus: Catalog['modbus'] = {
   meaning: {
     coil: 'Coil, Protokolladresse {{address}}',
     di: 'Discrete Input, Protokolladresse {{address}}',

@@ -1,5 +1,7 @@
 // OPC UA: addresses, faults, server status codes and the connection form.
-export const opcUa = {
+import type { Catalog } from '../en';
+
+export const opcUa: Catalog['opcUa'] = {
   address: {
     invalid: 'Geben Sie eine NodeId ein, z. B. ns=2;s=Line1.Speed oder ns=3;i=1001',
     meaning: 'Knoten {{identifier}} im Namensraum {{namespace}}',

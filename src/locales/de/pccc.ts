@@ -1,5 +1,7 @@
 // PCCC addresses and processor statuses.
-export const pccc = {
+import type { Catalog } from '../en';
+
+export const pccc: Catalog['pccc'] = {
   bitTooHigh: 'Bitnummer 0–{{maxBitIndex}}',
   copyIo: 'Kopieren Sie diese E/A in der SPS in eine N- oder B-Datei.',
   invalidAddress: 'Geben Sie Datei und Element ein, z. B. N7:0, B3:1/4, F8:2 oder T4:0.ACC',

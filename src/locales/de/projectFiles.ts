@@ -1,4 +1,6 @@
-export const projectFiles = {
+import type { Catalog } from '../en';
+
+export const projectFiles: Catalog['projectFiles'] = {
   export: 'Als Datei exportieren',
   import: 'Projektdatei importieren',
   imported: '{{name}} importiert',

@@ -1,4 +1,6 @@
-export const projects = {
+import type { Catalog } from '../en';
+
+export const projects: Catalog['projects'] = {
   copyName: '{{name}} Kopie',
   copyToMine: 'In meine Projekte kopieren',
   copyNamedToMine: '{{name}} in meine Projekte kopieren',

@@ -1,5 +1,7 @@
 // Why a value is not Good, why a write was refused, and the state of a connection.
-export const runtime = {
+import type { Catalog } from '../en';
+
+export const runtime: Catalog['runtime'] = {
   noNetwork: 'Kein Netzwerk',
   cancelled: 'Abgebrochen.',
   notBrowsable: 'Dieses Gerät kann seine Variablen nicht auflisten. Geben Sie die Adresse ein.',

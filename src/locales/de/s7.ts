@@ -1,5 +1,7 @@
 // S7: addresses, CPU presets, errors and advice.
-export const s7 = {
+import type { Catalog } from '../en';
+
+export const s7: Catalog['s7'] = {
   meaning: {
     DB: 'Datenbaustein {{dbNumber}}, Byte {{start}}',
     DBBit: 'Datenbaustein {{dbNumber}}, Byte {{start}}, Bit {{bitIndex}}',
@@ -11,7 +13,7 @@ export const s7 = {
     QBit: 'Ausgänge, Byte {{start}}, Bit {{bitIndex}}',
   },
   address: {
-    notation: 'Verwenden Sie eine Adresse wie DB1.DBW4, DB1.DBX2.3, MW10, I0.1 oder Q4.0.',
+    notation: 'Verwenden Sie eine Adresse wie DB1.DBW4, DB1.DBX2.3, MW10, E0.1 oder A4.0.',
     bitRange: 'Ein Byte hat die Bits 0–7.',
     dbNumber: 'Datenbausteinnummer 1–65535.',
     pastEnd: 'Der Byte-Offset ist zu groß.',

@@ -1,4 +1,6 @@
-export const settings = {
+import type { Catalog } from '../en';
+
+export const settings: Catalog['settings'] = {
   sections: { appearance: 'Darstellung', runtime: 'Runtime', about: 'Info' },
   language: 'Sprache',
   systemDefault: 'Wie im System',

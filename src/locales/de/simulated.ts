@@ -1,4 +1,6 @@
-export const simulated = {
+import type { Catalog } from '../en';
+
+export const simulated: Catalog['simulated'] = {
   meaning: 'Simulierter Wert {{name}} in {{group}}',
   readOnly:
     'Die Simulation berechnet diesen Wert. Schreiben Sie stattdessen auf einen Knoten unter Memory.',

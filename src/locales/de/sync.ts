@@ -1,4 +1,6 @@
-export const sync = {
+import type { Catalog } from '../en';
+
+export const sync: Catalog['sync'] = {
   title: 'Sichern und Teilen',
   sections: { backup: 'Sicherung', history: 'Verlauf', members: 'Mitglieder' },
   noNetwork: 'Dieses Gerät hat kein Netzwerk.',
@@ -10,11 +12,11 @@ export const sync = {
   },
   signIn: {
     title: 'Sichern und teilen',
-    text: 'Melden Sie sich an Ihrem Teamserver an, um jede Version dieses Projekts aufzubewahren und es auf andere Geräte zu bringen.',
+    text: 'Melden Sie sich an Ihrem Teamserver an, um die Versionen dieses Projekts aufzubewahren und es auf andere Geräte zu bringen.',
   },
   start: {
     title: 'Nicht gesichert',
-    text: 'Bewahren Sie jede Version auf {{server}} auf und teilen Sie sie mit Ihrem Team. Gerätepasswörter und Zertifikate bleiben auf diesem Gerät.',
+    text: 'Bewahren Sie die Versionen auf {{server}} auf und teilen Sie das Projekt mit Ihrem Team. Gerätepasswörter und Zertifikate bleiben auf diesem Gerät.',
     action: 'Dieses Projekt sichern',
   },
   statuses: {

@@ -1,4 +1,6 @@
-export const tagImport = {
+import type { Catalog } from '../en';
+
+export const tagImport: Catalog['tagImport'] = {
   title: 'Variablen importieren',
   fromFile: 'Aus Datei importieren',
   menu: 'Import und Export',

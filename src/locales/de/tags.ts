@@ -1,4 +1,6 @@
-export const tags = {
+import type { Catalog } from '../en';
+
+export const tags: Catalog['tags'] = {
   add: 'Neue Variable',
   addSelected_one: '{{count}} Variable hinzufügen',
   addSelected_other: '{{count}} Variablen hinzufügen',

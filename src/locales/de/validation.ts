@@ -1,4 +1,6 @@
-export const validation = {
+import type { Catalog } from '../en';
+
+export const validation: Catalog['validation'] = {
   alarmMessage: 'Meldetext 1–120 Zeichen',
   address: 'Geben Sie eine Adresse ein',
   cipPath: 'Pfad: Paare aus Port und Link, z. B. 1,0 oder 1,2,2,192.168.1.20,1,0',

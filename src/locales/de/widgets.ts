@@ -1,4 +1,6 @@
-export const widgets = {
+import type { Catalog } from '../en';
+
+export const widgets: Catalog['widgets'] = {
   names: {
     label: 'Textfeld',
     numericDisplay: 'Zahlenanzeige',

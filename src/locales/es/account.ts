@@ -1,4 +1,6 @@
-export const account = {
+import type { Catalog } from '../en';
+
+export const account: Catalog['account'] = {
   title: 'Cuenta',
   settingsHelp: 'Respalde y comparta en su propio servidor',
   fields: {

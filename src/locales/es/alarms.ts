@@ -1,5 +1,7 @@
 // Alarm definitions, the alarms of a run, and the event log.
-export const alarms = {
+import type { Catalog } from '../en';
+
+export const alarms: Catalog['alarms'] = {
   title: 'Alarmas',
   count_one: '{{count}} alarma',
   count_other: '{{count}} alarmas',

@@ -1,4 +1,6 @@
-export const connections = {
+import type { Catalog } from '../en';
+
+export const connections: Catalog['connections'] = {
   add: 'Añadir conexión',
   addSimulated: 'Usar datos simulados',
   advanced: 'Avanzado',
@@ -57,7 +59,7 @@ export const connections = {
   sameDeviceTitle: '¿El mismo dispositivo que {{name}}?',
   sameDeviceText:
     'La copia tiene la misma dirección, así que sus mandos escriben en la misma máquina.',
-  scanTime: 'Tiempo de lectura',
+  scanTime: 'T. de lectura',
   showTags: 'Ver variables',
   states: {
     Connected: 'Conectado',

@@ -1,4 +1,6 @@
-export const designer = {
+import type { Catalog } from '../en';
+
+export const designer: Catalog['designer'] = {
   saveStates: { Saved: 'Guardado', Pending: 'Guardando…', Failed: 'Sin guardar. Reintentando…' },
   undo: 'Deshacer',
   redo: 'Rehacer',

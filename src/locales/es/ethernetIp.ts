@@ -1,5 +1,7 @@
 // EtherNet/IP session faults and CIP statuses, for Logix and PCCC.
-export const ethernetIp = {
+import type { Catalog } from '../en';
+
+export const ethernetIp: Catalog['ethernetIp'] = {
   accessDenied: 'Acceso denegado. Compruebe «External Access» de la variable.',
   connectionClosed: 'El controlador ha cerrado la conexión.',
   connectionInUse: 'La conexión ya está en uso. Espere un minuto y vuelva a intentarlo.',

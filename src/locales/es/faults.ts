@@ -1,5 +1,7 @@
 // Faults that every protocol shares.
-export const faults = {
+import type { Catalog } from '../en';
+
+export const faults: Catalog['faults'] = {
   closed:
     'El dispositivo ha cerrado la conexión. Puede que solo admita unas pocas conexiones a la vez.',
   hostNotFound:

@@ -1,5 +1,7 @@
 // The Runtime menu, view-only and the operator lock.
-export const lock = {
+import type { Catalog } from '../en';
+
+export const lock: Catalog['lock'] = {
   menu: {
     title: 'Menú',
     options: 'Runtime',

@@ -1,5 +1,7 @@
 // Logix addresses and tag faults.
-export const logix = {
+import type { Catalog } from '../en';
+
+export const logix: Catalog['logix'] = {
   addressTooLong: 'Este nombre de variable es demasiado largo. Cree un alias en el controlador.',
   bitNeedsBool: 'Un bit de un entero tiene el tipo de datos Bool.',
   bitPastEnd: 'Un {{typeName}} tiene los bits 0–{{maxBitIndex}}. Compruebe el número de bit.',

@@ -1,5 +1,7 @@
 // OPC UA: addresses, faults, server status codes and the connection form.
-export const opcUa = {
+import type { Catalog } from '../en';
+
+export const opcUa: Catalog['opcUa'] = {
   address: {
     invalid: 'Introduzca un NodeId, como ns=2;s=Line1.Speed o ns=3;i=1001',
     meaning: 'Nodo {{identifier}} en el espacio de nombres {{namespace}}',

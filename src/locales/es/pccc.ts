@@ -1,5 +1,7 @@
 // PCCC addresses and processor statuses.
-export const pccc = {
+import type { Catalog } from '../en';
+
+export const pccc: Catalog['pccc'] = {
   bitTooHigh: 'Número de bit 0–{{maxBitIndex}}',
   copyIo: 'Copie esta E/S a un archivo N o B en el PLC.',
   invalidAddress: 'Introduzca un archivo y un elemento, como N7:0, B3:1/4, F8:2 o T4:0.ACC',

@@ -1,4 +1,6 @@
-export const projectFiles = {
+import type { Catalog } from '../en';
+
+export const projectFiles: Catalog['projectFiles'] = {
   export: 'Exportar como archivo',
   import: 'Importar archivo de proyecto',
   imported: '{{name}} importado',

@@ -1,4 +1,6 @@
-export const projects = {
+import type { Catalog } from '../en';
+
+export const projects: Catalog['projects'] = {
   copyName: '{{name}} copia',
   copyToMine: 'Copiar a mis proyectos',
   copyNamedToMine: 'Copiar {{name}} a mis proyectos',

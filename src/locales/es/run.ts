@@ -1,4 +1,6 @@
-export const run = {
+import type { Catalog } from '../en';
+
+export const run: Catalog['run'] = {
   design: 'Editar',
   panels: 'Pantallas',
   missingPanel: {

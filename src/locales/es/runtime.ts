@@ -1,5 +1,7 @@
 // Why a value is not Good, why a write was refused, and the state of a connection.
-export const runtime = {
+import type { Catalog } from '../en';
+
+export const runtime: Catalog['runtime'] = {
   noNetwork: 'Sin red',
   cancelled: 'Cancelado.',
   notBrowsable: 'Este dispositivo no puede listar sus variables. Escriba la dirección.',

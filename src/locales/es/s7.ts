@@ -1,5 +1,7 @@
 // S7: addresses, CPU presets, errors and advice.
-export const s7 = {
+import type { Catalog } from '../en';
+
+export const s7: Catalog['s7'] = {
   meaning: {
     DB: 'Bloque de datos {{dbNumber}}, byte {{start}}',
     DBBit: 'Bloque de datos {{dbNumber}}, byte {{start}}, bit {{bitIndex}}',

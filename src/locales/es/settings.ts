@@ -1,4 +1,6 @@
-export const settings = {
+import type { Catalog } from '../en';
+
+export const settings: Catalog['settings'] = {
   sections: { appearance: 'Apariencia', runtime: 'Runtime', about: 'Acerca de' },
   language: 'Idioma',
   systemDefault: 'Como el teléfono',

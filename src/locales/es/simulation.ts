@@ -1,5 +1,7 @@
 // The Simulate switch, its banner, and the sheet that sets simulated tags.
-export const simulation = {
+import type { Catalog } from '../en';
+
+export const simulation: Catalog['simulation'] = {
   title: 'Simulación',
   menuHelp: 'Pruebe la pantalla sin sus dispositivos.',
   switchLabel: 'Simular',

@@ -1,4 +1,6 @@
-export const sync = {
+import type { Catalog } from '../en';
+
+export const sync: Catalog['sync'] = {
   title: 'Respaldar y compartir',
   sections: { backup: 'Respaldo', history: 'Historial', members: 'Miembros' },
   noNetwork: 'Este dispositivo no tiene red.',
@@ -10,11 +12,11 @@ export const sync = {
   },
   signIn: {
     title: 'Respaldar y compartir',
-    text: 'Inicie sesión en el servidor de su equipo para guardar cada versión de este proyecto y llevarlo a otros dispositivos.',
+    text: 'Inicie sesión en el servidor de su equipo para guardar las versiones de este proyecto y llevarlo a otros dispositivos.',
   },
   start: {
     title: 'Sin respaldo',
-    text: 'Guarde cada versión en {{server}} y compártala con su equipo. Las contraseñas de dispositivos y los certificados se quedan en este dispositivo.',
+    text: 'Guarde sus versiones en {{server}} y compártalo con su equipo. Las contraseñas de dispositivos y los certificados se quedan en este dispositivo.',
     action: 'Respaldar este proyecto',
   },
   statuses: {

@@ -1,4 +1,6 @@
-export const tagImport = {
+import type { Catalog } from '../en';
+
+export const tagImport: Catalog['tagImport'] = {
   title: 'Importar variables',
   fromFile: 'Importar de un archivo',
   menu: 'Importar y exportar',

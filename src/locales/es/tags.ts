@@ -1,4 +1,6 @@
-export const tags = {
+import type { Catalog } from '../en';
+
+export const tags: Catalog['tags'] = {
   add: 'Añadir variable',
   addSelected_one: 'Añadir {{count}} variable',
   addSelected_other: 'Añadir {{count}} variables',

@@ -1,4 +1,6 @@
-export const trends = {
+import type { Catalog } from '../en';
+
+export const trends: Catalog['trends'] = {
   title: 'Curva',
   spans: {
     minutes: '{{count}} min',

@@ -1,4 +1,6 @@
-export const validation = {
+import type { Catalog } from '../en';
+
+export const validation: Catalog['validation'] = {
   alarmMessage: 'Mensaje de 1–120 caracteres',
   address: 'Introduzca una dirección',
   cipPath: 'Ruta: pares de puerto y enlace, como 1,0 o 1,2,2,192.168.1.20,1,0',

@@ -1,4 +1,6 @@
-export const account = {
+import type { Catalog } from '../en';
+
+export const account: Catalog['account'] = {
   title: 'Compte',
   settingsHelp: 'Sauvegarder et partager sur votre serveur',
   fields: {

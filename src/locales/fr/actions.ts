@@ -1,4 +1,6 @@
-export const actions = {
+import type { Catalog } from '../en';
+
+export const actions: Catalog['actions'] = {
   add: 'Ajouter',
   back: 'Retour',
   cancel: 'Annuler',

@@ -1,5 +1,7 @@
 // Alarm definitions, the alarms of a run, and the event log.
-export const alarms = {
+import type { Catalog } from '../en';
+
+export const alarms: Catalog['alarms'] = {
   title: 'Alarmes',
   count_one: '{{count}} alarme',
   count_other: '{{count}} alarmes',

@@ -1,5 +1,7 @@
 // Text of the shared components and of the app as a whole.
-export const app = {
+import type { Catalog } from '../en';
+
+export const app: Catalog['app'] = {
   name: 'Tagdeck',
   checkFields: 'Vérifiez les champs marqués en rouge.',
   choose: 'Choisir',

@@ -1,4 +1,6 @@
-export const billing = {
+import type { Catalog } from '../en';
+
+export const billing: Catalog['billing'] = {
   title: 'Tagdeck Pro',
   tiers: { Free: 'Free', Pro: 'Pro' },
   headline: 'Tous les automates, sans limites',

@@ -1,4 +1,6 @@
-export const canvas = {
+import type { Catalog } from '../en';
+
+export const canvas: Catalog['canvas'] = {
   zoomPercent: '{{percent}} %',
   zoomLabel: 'Zoom {{percent}} %. Ajuster à l’écran',
   zoomIn: 'Zoom avant',

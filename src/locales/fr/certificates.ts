@@ -1,5 +1,7 @@
 // The trust prompt, the certificate manager, and certificate and key files.
-export const certificates = {
+import type { Catalog } from '../en';
+
+export const certificates: Catalog['certificates'] = {
   title: 'Certificats',
   settingsHelp: 'Serveurs OPC UA approuvés et cette application',
   details: {

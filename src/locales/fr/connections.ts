@@ -1,4 +1,6 @@
-export const connections = {
+import type { Catalog } from '../en';
+
+export const connections: Catalog['connections'] = {
   add: 'Ajouter une connexion',
   addSimulated: 'Utiliser des données simulées',
   advanced: 'Avancé',
@@ -56,7 +58,7 @@ export const connections = {
   requests: 'Requêtes',
   sameDeviceTitle: 'Même appareil que {{name}} ?',
   sameDeviceText: 'La copie a la même adresse : ses commandes écrivent donc dans la même machine.',
-  scanTime: 'Temps de lecture',
+  scanTime: 'Durée lecture',
   showTags: 'Variables',
   states: {
     Connected: 'Connecté',

@@ -1,4 +1,6 @@
-export const designer = {
+import type { Catalog } from '../en';
+
+export const designer: Catalog['designer'] = {
   saveStates: {
     Saved: 'Enregistré',
     Pending: 'Enregistrement…',

@@ -1,5 +1,7 @@
 // EtherNet/IP session faults and CIP statuses, for Logix and PCCC.
-export const ethernetIp = {
+import type { Catalog } from '../en';
+
+export const ethernetIp: Catalog['ethernetIp'] = {
   accessDenied: 'Accès refusé. Vérifiez « External Access » de la variable.',
   connectionClosed: 'L’automate a fermé la connexion.',
   connectionInUse: 'Connexion déjà utilisée. Attendez une minute et réessayez.',

@@ -1,4 +1,6 @@
-export const examples = {
+import type { Catalog } from '../en';
+
+export const examples: Catalog['examples'] = {
   booster: {
     auto: 'Auto',
     bearing: 'Temp. palier',

@@ -1,5 +1,7 @@
 // Faults that every protocol shares.
-export const faults = {
+import type { Catalog } from '../en';
+
+export const faults: Catalog['faults'] = {
   closed:
     'L’appareil a fermé la connexion. Il n’accepte peut-être que quelques connexions à la fois.',
   hostNotFound: 'Le nom d’hôte est introuvable. Vérifiez son orthographe ou utilisez l’adresse IP.',

@@ -1,5 +1,7 @@
 // Logix addresses and tag faults.
-export const logix = {
+import type { Catalog } from '../en';
+
+export const logix: Catalog['logix'] = {
   addressTooLong: 'Ce nom de variable est trop long. Créez un alias dans l’automate.',
   bitNeedsBool: 'Un bit d’un entier a le type de données Bool.',
   bitPastEnd: 'Un {{typeName}} a les bits 0–{{maxBitIndex}}. Vérifiez le numéro de bit.',

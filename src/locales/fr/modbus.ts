@@ -1,5 +1,7 @@
 // Modbus TCP: addresses, exceptions and advice.
-export const modbus = {
+import type { Catalog } from '../en';
+
+export const modbus: Catalog['modbus'] = {
   meaning: {
     coil: 'Bobine, adresse protocole {{address}}',
     di: 'Entrée TOR, adresse protocole {{address}}',

@@ -1,5 +1,7 @@
 // OPC UA: addresses, faults, server status codes and the connection form.
-export const opcUa = {
+import type { Catalog } from '../en';
+
+export const opcUa: Catalog['opcUa'] = {
   address: {
     invalid: 'Saisissez un NodeId, comme ns=2;s=Line1.Speed ou ns=3;i=1001',
     meaning: 'Nœud {{identifier}} dans l’espace de noms {{namespace}}',

@@ -1,4 +1,6 @@
-export const panels = {
+import type { Catalog } from '../en';
+
+export const panels: Catalog['panels'] = {
   add: 'Ajouter une vue',
   background: 'Arrière-plan',
   color: 'Couleur',

@@ -1,5 +1,7 @@
 // PCCC addresses and processor statuses.
-export const pccc = {
+import type { Catalog } from '../en';
+
+export const pccc: Catalog['pccc'] = {
   bitTooHigh: 'Numéro de bit 0–{{maxBitIndex}}',
   copyIo: 'Copiez cette E/S dans un fichier N ou B de l’automate.',
   invalidAddress: 'Saisissez un fichier et un élément, comme N7:0, B3:1/4, F8:2 ou T4:0.ACC',

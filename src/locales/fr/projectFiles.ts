@@ -1,4 +1,6 @@
-export const projectFiles = {
+import type { Catalog } from '../en';
+
+export const projectFiles: Catalog['projectFiles'] = {
   export: 'Exporter dans un fichier',
   import: 'Importer un fichier projet',
   imported: '{{name}} importé',

@@ -1,4 +1,6 @@
-export const projects = {
+import type { Catalog } from '../en';
+
+export const projects: Catalog['projects'] = {
   copyName: '{{name}} copie',
   copyToMine: 'Copier dans mes projets',
   copyNamedToMine: 'Copier {{name}} dans mes projets',

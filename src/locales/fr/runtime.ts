@@ -1,5 +1,7 @@
 // Why a value is not Good, why a write was refused, and the state of a connection.
-export const runtime = {
+import type { Catalog } from '../en';
+
+export const runtime: Catalog['runtime'] = {
   noNetwork: 'Pas de réseau',
   cancelled: 'Annulé.',
   notBrowsable: 'Cet appareil ne peut pas lister ses variables. Saisissez l’adresse.',

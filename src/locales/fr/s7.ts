@@ -1,5 +1,7 @@
 // S7: addresses, CPU presets, errors and advice.
-export const s7 = {
+import type { Catalog } from '../en';
+
+export const s7: Catalog['s7'] = {
   meaning: {
     DB: 'Bloc de données {{dbNumber}}, octet {{start}}',
     DBBit: 'Bloc de données {{dbNumber}}, octet {{start}}, bit {{bitIndex}}',

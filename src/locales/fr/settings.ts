@@ -1,4 +1,6 @@
-export const settings = {
+import type { Catalog } from '../en';
+
+export const settings: Catalog['settings'] = {
   sections: { appearance: 'Apparence', runtime: 'Runtime', about: 'À propos' },
   language: 'Langue',
   systemDefault: 'Comme le téléphone',

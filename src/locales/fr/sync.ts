@@ -1,4 +1,6 @@
-export const sync = {
+import type { Catalog } from '../en';
+
+export const sync: Catalog['sync'] = {
   title: 'Sauvegarde et partage',
   sections: { backup: 'Sauvegarde', history: 'Historique', members: 'Membres' },
   noNetwork: 'Cet appareil n’a pas de réseau.',
@@ -10,11 +12,11 @@ export const sync = {
   },
   signIn: {
     title: 'Sauvegarder et partager',
-    text: 'Connectez-vous au serveur de votre équipe pour conserver chaque version de ce projet et le retrouver sur d’autres appareils.',
+    text: 'Connectez-vous au serveur de votre équipe pour conserver les versions de ce projet et le retrouver sur d’autres appareils.',
   },
   start: {
     title: 'Non sauvegardé',
-    text: 'Conservez chaque version sur {{server}} et partagez-la avec votre équipe. Les mots de passe des appareils et les certificats restent sur cet appareil.',
+    text: 'Conservez ses versions sur {{server}} et partagez-le avec votre équipe. Les mots de passe des appareils et les certificats restent sur cet appareil.',
     action: 'Sauvegarder ce projet',
   },
   statuses: {

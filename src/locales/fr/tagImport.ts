@@ -1,4 +1,6 @@
-export const tagImport = {
+import type { Catalog } from '../en';
+
+export const tagImport: Catalog['tagImport'] = {
   title: 'Importer des variables',
   fromFile: 'Importer d’un fichier',
   menu: 'Importer et exporter',

@@ -1,4 +1,6 @@
-export const tags = {
+import type { Catalog } from '../en';
+
+export const tags: Catalog['tags'] = {
   add: 'Ajouter une variable',
   addSelected_one: 'Ajouter {{count}} variable',
   addSelected_other: 'Ajouter {{count}} variables',

@@ -1,4 +1,6 @@
-export const validation = {
+import type { Catalog } from '../en';
+
+export const validation: Catalog['validation'] = {
   alarmMessage: 'Message de 1–120 caractères',
   address: 'Saisissez une adresse',
   cipPath: 'Chemin : paires port et liaison, comme 1,0 ou 1,2,2,192.168.1.20,1,0',
