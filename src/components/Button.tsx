@@ -1,5 +1,5 @@
 // A labelled button.
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, spacing, type Colors } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -28,7 +28,8 @@ export interface ButtonProps {
   label: string;
   /** For a label that repeats on a screen, such as "Run" on each card. */
   accessibilityLabel?: string;
-  onPress(): void;
+  /** While a returned promise is pending, further presses are ignored. */
+  onPress(): unknown;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isDisabled?: boolean;
@@ -48,16 +49,28 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { text, background, border }: VariantColors = VARIANTS[variant];
+  const isPending = useRef(false);
+
+  // Two taps that queued up behind a busy JavaScript thread arrive before the next render.
+  function handlePress(): void {
+    if (isBusy || isPending.current) return;
+    const result = onPress();
+    isPending.current = true;
+    void Promise.resolve(result).finally(() => {
+      isPending.current = false;
+    });
+  }
+
   return (
     <Touchable
       label={accessibilityLabel}
-      onPress={isBusy ? undefined : () => onPress()}
+      onPress={handlePress}
       isDisabled={isDisabled}
       aria-busy={isBusy}
       style={[
         styles.button,
         (variant === 'accent' || variant === 'topBar') && styles.pill,
-        background && { backgroundColor: colors[background] },
+        background ? { backgroundColor: colors[background] } : styles.plain,
         border && { borderWidth: 1, borderColor: colors[border] },
         style,
       ]}
@@ -82,6 +95,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
+  plain: { paddingHorizontal: spacing.xs },
   pill: { minHeight: MIN_TOUCH_SIZE, borderRadius: radius.round, paddingHorizontal: 14 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

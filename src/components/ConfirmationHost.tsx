@@ -3,15 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAppServices } from '../hooks/useAppServices';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 
+/** The second half of a double tap on a menu's Delete would land on the confirm button. */
+const DOUBLE_TAP_GUARD_MS = 300;
+
 export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
   const { feedback } = useAppServices();
   const confirmation = useStore(feedback.store, (state) => state.confirmation);
+  const isArmed = useDebouncedValue(confirmation, DOUBLE_TAP_GUARD_MS) === confirmation;
   if (!confirmation) return null;
   const { title, text, confirmLabel, cancelLabel, isDanger, answer } = confirmation;
   return (
@@ -30,6 +35,7 @@ export function ConfirmationHost(): ReactElement | null {
           <Button
             variant={isDanger ? 'danger' : 'primary'}
             label={confirmLabel}
+            isDisabled={isDanger && !isArmed}
             onPress={() => answer(true)}
           />
         </Row>

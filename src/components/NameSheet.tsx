@@ -9,7 +9,7 @@ export function NameSheet({
   ...formProps
 }: NameFormProps & { title: string; onClose(): void }): ReactElement {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet isForm title={title} onClose={onClose}>
       <NameForm {...formProps} />
     </Sheet>
   );

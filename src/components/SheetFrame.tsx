@@ -14,6 +14,7 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import type { Tone } from './tone';
+import { SheetEditContext, useSheetDismissal } from './useSheetDismissal';
 
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 900;
@@ -27,6 +28,8 @@ export interface SheetProps {
   iconTone?: Tone;
   /** Called for the backdrop, a drag down and Android's back button. */
   onClose(): void;
+  /** Asks before onClose, once text has been typed in the sheet. */
+  isForm?: boolean;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
   /** For content that scrolls by itself, such as a list: the sheet is tall and adds no padding. */
@@ -45,7 +48,8 @@ export function SheetFrame(props: SheetProps): ReactElement {
   const dragOffset = useSharedValue(0);
   const styles = useStyles();
 
-  useBackButton(onClose);
+  const { markEdited, dismiss } = useSheetDismissal(onClose, props.isForm ?? false);
+  useBackButton(dismiss);
   useEffect(() => progress.set(withTiming(1, { duration: 180 })), [progress]);
 
   const dragGesture = Gesture.Pan()
@@ -53,7 +57,7 @@ export function SheetFrame(props: SheetProps): ReactElement {
     .onEnd((event) => {
       const isDismissed =
         event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY;
-      if (isDismissed) scheduleOnRN(onClose);
+      if (isDismissed) scheduleOnRN(dismiss);
       dragOffset.set(withTiming(0, { duration: isDismissed ? 600 : 150 }));
     });
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -69,14 +73,14 @@ export function SheetFrame(props: SheetProps): ReactElement {
         <Pressable
           role="button"
           aria-label={t('actions.dismiss')}
-          onPress={() => onClose()}
+          onPress={dismiss}
           style={styles.backdrop}
         />
       </Animated.View>
       <Animated.View
         role="dialog"
         aria-label={title}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={dismiss}
         style={[styles.sheet, isList && { height: props.listHeight ?? LIST_HEIGHT }, sheetStyle]}
       >
         <GestureDetector gesture={dragGesture}>
@@ -97,13 +101,15 @@ export function SheetFrame(props: SheetProps): ReactElement {
             </View>
           </View>
         </GestureDetector>
-        {isList ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
+        <SheetEditContext value={markEdited}>
+          {isList ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+        </SheetEditContext>
         {footer && <View style={styles.content}>{footer}</View>}
       </Animated.View>
     </View>

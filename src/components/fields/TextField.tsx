@@ -1,8 +1,9 @@
 // A labelled text input.
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
+import { SheetEditContext } from '../useSheetDismissal';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useFieldStyles } from './useFieldStyles';
 
@@ -22,6 +23,7 @@ const LITERAL_INPUT = { autoCapitalize: 'none', autoCorrect: false, spellCheck: 
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, help, error, onChange, isLiteral, suffix, trailing, ...inputProps } = props;
   const [isFocused, setIsFocused] = useState(false);
+  const markSheetEdited = useContext(SheetEditContext);
   const { colors, isDark } = useTheme();
   const styles = useFieldStyles();
   return (
@@ -36,7 +38,10 @@ export function TextField(props: TextFieldProps): ReactElement {
           maxFontSizeMultiplier={1.6}
           {...(isLiteral && LITERAL_INPUT)}
           {...inputProps}
-          onChangeText={onChange}
+          onChangeText={(text) => {
+            markSheetEdited?.();
+            onChange(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             inputProps.onFocus?.(event);

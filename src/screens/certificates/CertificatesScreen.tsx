@@ -133,6 +133,7 @@ export function CertificatesScreen({ navigation }: ScreenProps<'Certificates'>):
       )}
       {sheet?.kind === 'import' && (
         <Sheet
+          isForm
           title={t('certificates.import.title')}
           subtitle={sheet.certificate.subject}
           onClose={closeSheet}

@@ -103,9 +103,9 @@ export function ConnectionFormScreen({
   async function save(values: Connection): Promise<void> {
     const previousProtocol = isCopy ? undefined : source?.protocol;
     if (!(await requestAccess({ kind: 'saveConnection', protocol, previousProtocol }))) return;
-    const twin = isCopy && connections.find((other) => isSameDevice(other, values));
-    if (twin) {
-      const title = t('connections.sameDeviceTitle', { name: twin.name });
+    const sameDeviceConnection = isCopy && connections.find((other) => isSameDevice(other, values));
+    if (sameDeviceConnection) {
+      const title = t('connections.sameDeviceTitle', { name: sameDeviceConnection.name });
       const text = t('connections.sameDeviceText');
       if (!(await feedback.confirm({ title, text, confirmLabel: t('actions.save') }))) return;
     }

@@ -35,7 +35,8 @@ export function PanelsSection({ document }: SectionProps): ReactElement {
   const [menuPanelId, setMenuPanelId] = useState<string | null>(null);
   const [formPanel, setFormPanel] = useState<Panel | null>(null);
   const menuPanel = findPanel(document, menuPanelId);
-  const isNewPanel = formPanel !== null && !findPanel(document, formPanel.id);
+  // A sync can change the panel's widgets while the form is open.
+  const storedPanel = findPanel(document, formPanel?.id ?? null);
 
   async function startNewPanel(): Promise<void> {
     if (!(await requestAccess({ kind: 'createPanels', document }))) return;
@@ -95,12 +96,13 @@ export function PanelsSection({ document }: SectionProps): ReactElement {
       )}
       {formPanel && (
         <Sheet
-          title={isNewPanel ? t('panels.add') : formPanel.name}
+          isForm
+          title={storedPanel?.name ?? t('panels.add')}
           onClose={() => setFormPanel(null)}
         >
           <PanelForm
-            panel={formPanel}
-            submitLabel={t(isNewPanel ? 'actions.create' : 'actions.save')}
+            panel={storedPanel ?? formPanel}
+            submitLabel={t(storedPanel ? 'actions.save' : 'actions.create')}
             onSubmit={(panel) => {
               editProject((current) => upsertPanel(current, panel));
               setFormPanel(null);

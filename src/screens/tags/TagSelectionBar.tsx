@@ -83,7 +83,11 @@ export function TagSelectionBar(props: TagSelectionProps): ReactElement {
         />
       )}
       {openSheet === 'duplicate' && (
-        <Sheet title={t('tags.duplicate.title', { count: tags.length })} onClose={closeSheet}>
+        <Sheet
+          isForm
+          title={t('tags.duplicate.title', { count: tags.length })}
+          onClose={closeSheet}
+        >
           <DuplicateTagsForm {...props} />
         </Sheet>
       )}

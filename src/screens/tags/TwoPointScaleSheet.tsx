@@ -12,6 +12,7 @@ export function TwoPointScaleSheet({
   const { t } = useTranslation();
   return (
     <Sheet
+      isForm
       title={t('tags.twoPoint.title')}
       subtitle={t('tags.twoPoint.subtitle')}
       onClose={onClose}

@@ -38,7 +38,7 @@ export interface RetargetResult {
 interface RetargetFormProps {
   document: ProjectDocument;
   widgets: readonly Widget[];
-  onSubmit(result: RetargetResult): void;
+  onSubmit(result: RetargetResult): void | Promise<void>;
 }
 
 export function RetargetForm({ document, widgets, onSubmit }: RetargetFormProps): ReactElement {
@@ -56,7 +56,8 @@ export function RetargetForm({ document, widgets, onSubmit }: RetargetFormProps)
   const [includesAlarms, setIncludesAlarms] = useState(true);
   const updateRule = (changes: Partial<RetargetRule>): void => setRule({ ...rule, ...changes });
 
-  const matches = matchTags(document, sources, rule);
+  const hasRule = rule.searchText !== '' || rule.connectionId !== null;
+  const matches = hasRule ? matchTags(document, sources, rule) : [];
   const misses = matches.filter((match) => !match.target);
   const newTagIds = indexMatches(matches);
   const connectionName = document.connections.find(({ id }) => id === rule.connectionId)?.name;
@@ -66,6 +67,11 @@ export function RetargetForm({ document, widgets, onSubmit }: RetargetFormProps)
     (message) => relabelAlarmMessage(message, rule, connectionName),
     createId,
   );
+
+  const summary =
+    matches.length === 0
+      ? t('designer.retarget.noTags')
+      : t('designer.retarget.summary', { matchCount: newTagIds.size, count: matches.length });
 
   const fields = (
     <View style={styles.fields}>
@@ -127,9 +133,7 @@ export function RetargetForm({ document, widgets, onSubmit }: RetargetFormProps)
         />
       )}
       <AppText variant="label" color="secondaryText">
-        {matches.length === 0
-          ? t('designer.retarget.noTags')
-          : t('designer.retarget.summary', { matchCount: newTagIds.size, count: matches.length })}
+        {hasRule ? summary : t('designer.copy.retargetHelp')}
       </AppText>
     </View>
   );
@@ -148,7 +152,7 @@ export function RetargetForm({ document, widgets, onSubmit }: RetargetFormProps)
       />
       <Button
         label={t('actions.duplicate')}
-        isDisabled={rule.searchText === '' && rule.connectionId === null}
+        isDisabled={!hasRule}
         style={styles.submit}
         onPress={() =>
           onSubmit({

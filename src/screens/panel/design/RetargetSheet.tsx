@@ -39,12 +39,18 @@ export function RetargetSheet({
     const name = createUniqueName(replaceInLabel(panel.name, rule).trim() || panel.name, usedNames);
     const copy = duplicatePanel({ ...panel, widgets }, name, createId);
     if (!editProject((current) => addAlarms(upsertPanel(current, copy), alarms))) return;
+    onClose();
     designer.showPanel(copy.id, []);
     feedback.showToast(t('designer.retarget.panelCreated', { name }), 'success');
   }
 
+  function addSelectionCopy({ widgets, alarms }: RetargetResult): void {
+    if (actions.addCopies(widgets, { addedAlarms: alarms })) onClose();
+  }
+
   return (
     <Sheet
+      isForm
       isList
       title={t(isWholePanel ? 'designer.more.retargetPanel' : 'designer.retarget.title')}
       onClose={onClose}
@@ -52,11 +58,7 @@ export function RetargetSheet({
       <RetargetForm
         document={document}
         widgets={isWholePanel ? panel.widgets : selectedWidgets}
-        onSubmit={(result) => {
-          onClose();
-          if (isWholePanel) void addPanelCopy(result);
-          else actions.addCopies(result.widgets, { addedAlarms: result.alarms });
-        }}
+        onSubmit={isWholePanel ? addPanelCopy : addSelectionCopy}
       />
     </Sheet>
   );

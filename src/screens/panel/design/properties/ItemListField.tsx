@@ -51,7 +51,7 @@ export function ItemListField<Item>(props: ItemListFieldProps<Item>): ReactEleme
         )}
       </View>
       {editedIndex !== null && (
-        <Sheet title={itemTitle} onClose={() => setEditedIndex(null)}>
+        <Sheet isForm title={itemTitle} onClose={() => setEditedIndex(null)}>
           <ItemForm
             initialItem={items[editedIndex] ?? newItem}
             renderFields={props.renderFields}

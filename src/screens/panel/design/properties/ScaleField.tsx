@@ -56,6 +56,7 @@ export function ScaleField({
       />
       {isOpen && (
         <Sheet
+          isForm
           title={t('designer.scale.title', { name })}
           subtitle={t('designer.scale.text')}
           onClose={() => setIsOpen(false)}
