@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -28,7 +29,13 @@ export function ActionBar({ actions }: { actions: readonly BarAction[] }): React
           style={styles.action}
         >
           <Icon name={icon} size={24} />
-          <AppText variant="label" color="primary" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          <AppText
+            variant="label"
+            color="primary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.15}
+            style={styles.label}
+          >
             {label}
           </AppText>
         </Touchable>
@@ -48,9 +55,11 @@ const useStyles = createThemedStyles((colors) => ({
   action: {
     flex: 1,
     maxWidth: 120,
-    height: 58,
+    minHeight: 58,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
   },
+  label: { textAlign: 'center' },
 }));

@@ -3,14 +3,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 
 export function BottomBar({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  // In a short window, the bar would cover the little that the keyboard leaves of the form.
+  const isSticky = !useIsShortWindow();
   const styles = useStyles();
   return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
+    <KeyboardStickyView enabled={isSticky} offset={{ opened: bottom }}>
       <View style={[styles.bar, { paddingBottom: bottom }]}>
         <View style={styles.content}>{children}</View>
       </View>

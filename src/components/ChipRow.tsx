@@ -1,6 +1,6 @@
 // A scrolling row of chips of which one is selected.
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -21,8 +21,17 @@ export function ChipRow<Value extends string | number>({
   isOnTopBar = false,
 }: ChipRowProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const x = layout.x + layout.width + 2 * spacing.lg - windowWidth;
+    if (x > 0) scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -46,6 +55,7 @@ export function ChipRow<Value extends string | number>({
             label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={isSelected ? revealChip : undefined}
             style={styles.target}
           >
             <View style={[styles.chip, chipStyle]}>

@@ -1,13 +1,11 @@
 // An empty or error state: an illustration, one sentence and the next action.
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { Illustration, type IllustrationKind } from './Illustration';
-
-// On a phone in landscape, the illustration would push the actions out of view.
-const MIN_ILLUSTRATED_HEIGHT = 560;
 
 interface EmptyStateProps {
   title: string;
@@ -25,7 +23,8 @@ export function EmptyState({
   badgeIcon = 'add',
   children,
 }: EmptyStateProps): ReactElement {
-  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  // In a short window, the illustration would push the actions out of view.
+  const isIllustrated = !useIsShortWindow();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {isIllustrated && <Illustration kind={illustration} badgeIcon={badgeIcon} />}

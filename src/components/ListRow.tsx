@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  titleLineCount?: number;
   subtitle?: string;
   subtitleLineCount?: number;
   icon?: IconName;
@@ -43,7 +44,11 @@ export function ListRow(props: ListRowProps): ReactElement {
       )}
       {icon && <Icon name={icon} color={isDanger ? 'dangerText' : props.iconColor} />}
       <View style={styles.texts}>
-        <AppText variant="rowTitle" color={isDanger ? 'dangerText' : 'text'} numberOfLines={2}>
+        <AppText
+          variant="rowTitle"
+          color={isDanger ? 'dangerText' : 'text'}
+          numberOfLines={props.titleLineCount ?? 2}
+        >
           {title}
         </AppText>
         {subtitle ? (

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens';
 import { BottomBar } from './BottomBar';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
@@ -19,10 +20,11 @@ interface ScrollBodyProps {
 export function ScrollBody({ children, footer, hasFloatingButton }: ScrollBodyProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.xl + bottom;
+  const bottomOffset = useIsShortWindow() ? spacing.sm : FOCUSED_FIELD_CLEARANCE;
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={FOCUSED_FIELD_CLEARANCE}
+        bottomOffset={bottomOffset}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
         contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -16,8 +16,8 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** connectionId: the connection whose tags the tags section shows. */
   Project: { projectId: string; section?: ProjectSection; connectionId?: string };
-  /** Without panelId, the start panel. */
-  Panel: { projectId: string; panelId?: string; mode: 'design' | 'run' };
+  /** Without panelId, the start panel. widgetId: the widget that the Designer starts on. */
+  Panel: { projectId: string; panelId?: string; mode: 'design' | 'run'; widgetId?: string };
   /** The full-screen chart of a trend widget. */
   Trend: { projectId: string; widgetId: string };
   /** Without connectionId, a new connection. isCopy: a new one that starts as that one. */

@@ -10,6 +10,7 @@ import { useFieldStyles } from './useFieldStyles';
 interface PickerFieldProps extends FieldProps {
   valueText: string;
   isPlaceholder?: boolean;
+  /** Replaces the chevron, so that the value keeps its room in a narrow column. */
   leading?: ReactNode;
   onPress(): void;
 }
@@ -35,7 +36,7 @@ export function PickerField(props: PickerFieldProps): ReactElement {
         >
           {valueText}
         </AppText>
-        <Icon name="expand-more" size={20} color="secondaryText" />
+        {!leading && <Icon name="expand-more" size={20} color="secondaryText" />}
       </Touchable>
     </FieldFrame>
   );

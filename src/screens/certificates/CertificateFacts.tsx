@@ -1,5 +1,5 @@
 // The fields of a certificate as label and value, with a warning if it is outside its validity.
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,9 +45,7 @@ export function CertificateFacts(props: CertificateFactsProps): ReactElement {
             <AppText color="secondaryText" style={styles.label}>
               {t(`certificates.details.${name}`)}
             </AppText>
-            <AppText numberOfLines={3} style={styles.value}>
-              {value}
-            </AppText>
+            <AppText style={styles.value}>{value}</AppText>
           </View>
         ) : null,
       )}
@@ -65,5 +63,5 @@ const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   fact: { flexDirection: 'row', gap: spacing.lg },
   label: { flexShrink: 0, maxWidth: '50%' },
-  value: { flex: 1, textAlign: 'right', fontFamily: fonts.semibold },
+  value: { flex: 1, minWidth: 0, textAlign: 'right', fontFamily: fonts.semibold },
 });

@@ -72,14 +72,16 @@ export function ConnectionCard(props: ConnectionCardProps): ReactElement {
       >
         <IconTile name={PROTOCOL_ICONS[connection.protocol]} />
         <View style={styles.texts}>
-          <AppText variant="rowTitle" numberOfLines={1}>
-            {connection.name}
-          </AppText>
+          <View style={styles.titleRow}>
+            <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
+              {connection.name}
+            </AppText>
+            <Badge hasDot tone={isSimulating ? 'warning' : STATE_TONES[state]} label={stateLabel} />
+          </View>
           <AppText variant="caption" color="secondaryText" numberOfLines={2}>
             {describeConnection(connection, t)}
           </AppText>
         </View>
-        <Badge hasDot tone={isSimulating ? 'warning' : STATE_TONES[state]} label={stateLabel} />
       </Touchable>
       <View style={styles.body}>
         {report?.reason && !isTesting && (
@@ -119,6 +121,8 @@ export function ConnectionCard(props: ConnectionCardProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
   texts: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1, minWidth: 0 },
   body: {
     marginHorizontal: 14,
     paddingTop: spacing.md,

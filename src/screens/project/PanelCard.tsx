@@ -33,7 +33,7 @@ export function PanelCard(props: PanelCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Card>
+    <Card style={styles.card}>
       <Touchable
         label={props.openLabel}
         accessibilityHint={props.subtitle}
@@ -53,7 +53,7 @@ export function PanelCard(props: PanelCardProps): ReactElement {
         <View style={styles.cornerBadge}>{props.cornerBadge}</View>
         <View style={styles.caption}>
           <View style={styles.texts}>
-            <AppText variant="rowTitle" numberOfLines={1}>
+            <AppText variant="rowTitle" numberOfLines={2}>
               {title}
             </AppText>
             <AppText variant="caption" color="secondaryText" numberOfLines={2}>
@@ -75,6 +75,7 @@ export function PanelCard(props: PanelCardProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  card: { flexGrow: 1 },
   blank: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,15 +1,17 @@
 // The searchable, live list of one connection's tags, for the Tags section and the tag picker.
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/CardList';
 import { ChipRow } from '../../components/ChipRow';
 import { SearchField } from '../../components/fields/SearchField';
 import type { ListRowProps } from '../../components/ListRow';
 import { NoMatchState } from '../../components/NoMatchState';
+import { Row } from '../../components/Row';
 import type { Connection } from '../../domain/connection';
 import { filterByQuery } from '../../domain/filterByQuery';
 import type { ProjectDocument } from '../../domain/projectDocument';
 import type { Tag } from '../../domain/tag';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { NoTagsState } from './NoTagsState';
 import { PreviewStatusNotice } from './PreviewStatusNotice';
 import { TagRow } from './TagRow';
@@ -38,6 +40,7 @@ export function TagList(props: TagListProps): ReactElement {
   const { t } = useTranslation();
   const projectId = document.project.id;
   const preview = useTagPreview(projectId, props.isLive);
+  const Filters = useIsShortWindow() ? Row : Fragment;
   return (
     <CardList
       items={tags}
@@ -47,16 +50,18 @@ export function TagList(props: TagListProps): ReactElement {
       )}
       header={
         <>
-          {onChangeConnection && document.connections.length > 1 && (
-            <ChipRow
-              options={document.connections.map(({ id, name }) => ({ value: id, label: name }))}
-              value={connection.id}
-              onChange={onChangeConnection}
-            />
-          )}
-          {(tags.length > 0 || query !== '') && (
-            <SearchField label={t('tags.search')} value={query} onChange={props.onChangeQuery} />
-          )}
+          <Filters>
+            {onChangeConnection && document.connections.length > 1 && (
+              <ChipRow
+                options={document.connections.map(({ id, name }) => ({ value: id, label: name }))}
+                value={connection.id}
+                onChange={onChangeConnection}
+              />
+            )}
+            {(tags.length > 0 || query !== '') && (
+              <SearchField label={t('tags.search')} value={query} onChange={props.onChangeQuery} />
+            )}
+          </Filters>
           {preview && <PreviewStatusNotice preview={preview} connectionId={connection.id} />}
         </>
       }

@@ -7,7 +7,6 @@ import type { TagEntry } from '../../domain/documentQueries';
 import { useFormatMessage } from '../../hooks/useFormatMessage';
 import { useLocale } from '../../hooks/useLocale';
 import { formatPreviewNumber } from './formatPreviewNumber';
-import { isTagFault } from './isTagFault';
 import { TagValueText } from './TagValueText';
 import { useLiveValue, type SharedTagPreview } from './useTagPreview';
 
@@ -20,7 +19,7 @@ export function TagRow({ entry, preview, ...rowProps }: TagRowProps): ReactEleme
   const { t } = useTranslation();
   const { decimalSeparator } = useLocale();
   const formatMessage = useFormatMessage();
-  const value = useLiveValue(preview, entry);
+  const { value, fault } = useLiveValue(preview, entry);
   const { tag } = entry;
   const scale =
     tag.scaleMul === 1 ? '' : ` × ${formatPreviewNumber(tag.scaleMul, decimalSeparator)}`;
@@ -29,14 +28,16 @@ export function TagRow({ entry, preview, ...rowProps }: TagRowProps): ReactEleme
   return (
     <ListRow
       title={tag.name}
+      // Long names often differ only at their end.
+      titleLineCount={6}
       subtitleLineCount={5}
       {...rowProps}
-      subtitle={isTagFault(value) ? `${subtitle}\n${formatMessage(value.reason)}` : subtitle}
+      subtitle={fault ? `${subtitle}\n${formatMessage(fault)}` : subtitle}
       trailing={
         tag.isMissingFromSource ? (
           <Badge hasDot tone="warning" label={t('tags.needsReview')} />
         ) : (
-          <TagValueText value={value} unit={tag.unit} />
+          <TagValueText value={value} fault={fault} unit={tag.unit} />
         )
       }
     />

@@ -6,21 +6,19 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { useLocale } from '../../hooks/useLocale';
-import type { TagValue } from '../../runtime/tagValue';
 import { spacing } from '../../theme/tokens';
 import { formatPreviewNumber } from './formatPreviewNumber';
-import { isTagFault } from './isTagFault';
+import type { LiveValue } from './useTagPreview';
 
-interface TagValueTextProps {
-  value: TagValue | null;
+interface TagValueTextProps extends LiveValue {
   unit?: string;
 }
 
-export function TagValueText({ value: tagValue, unit }: TagValueTextProps): ReactElement {
+export function TagValueText({ value: tagValue, fault, unit }: TagValueTextProps): ReactElement {
   const { t } = useTranslation();
   const { decimalSeparator } = useLocale();
   if (!tagValue || tagValue.quality === 'Bad') {
-    if (isTagFault(tagValue)) return <Badge hasDot tone="danger" label={t('tags.bad')} />;
+    if (fault) return <Badge hasDot tone="danger" label={t('tags.bad')} />;
     return (
       <AppText variant="value" color="secondaryText">
         ?

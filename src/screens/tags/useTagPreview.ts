@@ -1,6 +1,7 @@
 // Live, read-only values for a screen. A tag is polled while a component shows it.
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import type { TagEntry } from '../../domain/documentQueries';
+import type { Message } from '../../domain/message';
 import { useAppServices } from '../../hooks/useAppServices';
 import type { TagPreview } from '../../runtime/runtime';
 import type { TagValue } from '../../runtime/tagValue';
@@ -59,13 +60,23 @@ export function useTagPreview(projectId: string, isEnabled = true): SharedTagPre
   return preview;
 }
 
+export interface LiveValue {
+  value: TagValue | null;
+  /** Why this tag has no value, unless it is still unread or its whole connection is down. */
+  fault: Message | null;
+}
+
 /** The tag and connection of entry must keep their identity between renders. */
-export function useLiveValue(preview: SharedTagPreview | null, entry: TagEntry): TagValue | null {
+export function useLiveValue(preview: SharedTagPreview | null, entry: TagEntry): LiveValue {
   const { tag, connection } = entry;
   useEffect(() => preview?.watch({ tag, connection }), [preview, tag, connection]);
   const subscribe = useCallback(
     (listener: () => void) => preview?.source.subscribe(tag.id, listener) ?? (() => undefined),
     [preview, tag.id],
   );
-  return useSyncExternalStore(subscribe, () => preview?.source.getValue(tag.id) ?? null);
+  const value = useSyncExternalStore(subscribe, () => preview?.source.getValue(tag.id) ?? null);
+  // A change of the connection's state also changes value, so it needs no subscription.
+  const isConnected = preview?.source.statuses.get().get(connection.id)?.state === 'Connected';
+  const reason = isConnected && value?.quality === 'Bad' ? value.reason : null;
+  return { value, fault: reason?.key === 'runtime.value.notRead' ? null : reason };
 }

@@ -20,6 +20,8 @@ export function TagMatchRow({ match, keepsUnchangedTags }: TagMatchRowProps): Re
   return (
     <ListRow
       title={source.tag.name}
+      titleLineCount={6}
+      subtitleLineCount={6}
       subtitle={t(`designer.retarget.outcomes.${outcome}`, {
         targetName: target?.tag.name ?? targetName,
         connection: target?.connection.name ?? '',

@@ -24,7 +24,7 @@ export function ByteOrderOption(props: ByteOrderOptionProps): ReactElement {
     () => ({ ...entry.tag, id: `${entry.tag.id}/${byteOrder}`, byteOrder }),
     [entry.tag, byteOrder],
   );
-  const value = useLiveValue(preview, { tag, connection: entry.connection });
+  const { value, fault } = useLiveValue(preview, { tag, connection: entry.connection });
   return (
     <Touchable
       role="radio"
@@ -37,7 +37,7 @@ export function ByteOrderOption(props: ByteOrderOptionProps): ReactElement {
       <AppText variant="label" color={isSelected ? 'primary' : 'secondaryText'}>
         {isSelected ? `✓ ${byteOrder}` : byteOrder}
       </AppText>
-      <TagValueText value={value} />
+      <TagValueText value={value} fault={fault} />
     </Touchable>
   );
 }

@@ -6,7 +6,6 @@ import type { TagEntry } from '../../../domain/documentQueries';
 import { useFormatMessage } from '../../../hooks/useFormatMessage';
 import { useLocale } from '../../../hooks/useLocale';
 import { formatPreviewNumber } from '../formatPreviewNumber';
-import { isTagFault } from '../isTagFault';
 import { TagValueText } from '../TagValueText';
 import { useLiveValue, type SharedTagPreview } from '../useTagPreview';
 
@@ -19,7 +18,7 @@ export function LiveValueRow({ entry, preview }: LiveValueRowProps): ReactElemen
   const { t } = useTranslation();
   const { decimalSeparator } = useLocale();
   const formatMessage = useFormatMessage();
-  const value = useLiveValue(preview, entry);
+  const { value, fault } = useLiveValue(preview, entry);
   const rawValue = preview?.source.getRawValue(entry.tag.id) ?? null;
   const rawText =
     typeof rawValue === 'number' || typeof rawValue === 'boolean'
@@ -27,14 +26,14 @@ export function LiveValueRow({ entry, preview }: LiveValueRowProps): ReactElemen
       : String(rawValue);
   const lines = [
     rawValue !== null && t('tags.form.rawValue', { value: rawText }),
-    isTagFault(value) && formatMessage(value.reason),
+    fault && formatMessage(fault),
   ];
   return (
     <ListRow
       icon="sensors"
       title={t('tags.form.liveValue')}
       subtitle={lines.filter(Boolean).join('\n')}
-      trailing={<TagValueText value={value} unit={entry.tag.unit} />}
+      trailing={<TagValueText value={value} fault={fault} unit={entry.tag.unit} />}
     />
   );
 }

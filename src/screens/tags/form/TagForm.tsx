@@ -45,7 +45,7 @@ interface TagFormProps {
 }
 
 /** A new tag starts with the type and byte order of the one before, as a device's tags often share them. */
-function createBlankTag(id: string, previousTag: Tag | undefined): Tag {
+function createBlankTag(id: string, previousTag?: Tag): Tag {
   const { dataType = 'Int16', byteOrder, stringLength } = previousTag ?? {};
   const defaults = tagSchema.parse({
     id,
@@ -65,8 +65,8 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
   const { createId, feedback } = useAppServices();
   const editProject = useEditProject(document.project.id);
   const deleteTags = useDeleteTags(document);
-  const [initialTag] = useState(() => storedTag ?? createBlankTag(createId(), undefined));
-  const draft = useTagDraft(initialTag, connection);
+  const [initialTag, setInitialTag] = useState(() => storedTag ?? createBlankTag(createId()));
+  const draft = useTagDraft(storedTag ?? initialTag, connection);
   const { values, update, getError, readableTag } = draft;
   const allowLeaving = useDiscardGuard(draft.isDirty);
   const preview = useTagPreview(document.project.id, useIsFocused());
@@ -75,7 +75,7 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
   const isReadOnlyAddress =
     readableTag !== null && !canMakeWritable({ tag: readableTag, connection });
 
-  function leave(): void {
+  function closeForm(): void {
     allowLeaving();
     navigation.goBack();
   }
@@ -89,9 +89,10 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
     if (!editProject((current) => upsertTags(current, connection.id, [tag]))) return;
     if (isAddingNext) {
       feedback.showToast(t('tags.form.saved', { name: tag.name }), 'success');
-      draft.restart(createBlankTag(createId(), tag));
+      setInitialTag(createBlankTag(createId(), tag));
+      draft.reset();
     } else {
-      leave();
+      closeForm();
     }
   }
 
@@ -100,7 +101,7 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
       isOnTopBar
       icon="delete-outline"
       label={t('actions.delete')}
-      onPress={async () => (await deleteTags(new Set([storedTag.id]))) && leave()}
+      onPress={async () => (await deleteTags(new Set([storedTag.id]))) && closeForm()}
     />
   );
 
@@ -174,7 +175,9 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
           onChange={(isWritable) => update({ access: isWritable ? 'ReadWrite' : 'Read' })}
         />
         <AdvancedFields draft={draft} document={document} connection={connection} />
-        {storedTag && <WhereUsed document={document} tagId={storedTag.id} />}
+        {storedTag && (
+          <WhereUsed document={document} connectionId={connection.id} tagId={storedTag.id} />
+        )}
       </ScrollBody>
     </Screen>
   );

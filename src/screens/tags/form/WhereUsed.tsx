@@ -14,11 +14,13 @@ import { getWidgetCaption } from '../../../widgets/widgetOperations';
 
 interface WhereUsedProps {
   document: ProjectDocument;
+  connectionId: string;
   tagId: string;
 }
 
 export const WhereUsed = memo(function WhereUsed({
   document,
+  connectionId,
   tagId,
 }: WhereUsedProps): ReactElement {
   const { t } = useTranslation();
@@ -31,15 +33,29 @@ export const WhereUsed = memo(function WhereUsed({
 
   function renderReference(reference: TagReference, index: number): ReactElement {
     if (reference.kind === 'alarm') {
-      const title = reference.alarm.message;
+      const { id: alarmId, message } = reference.alarm;
       return (
-        <ListRow key={index} icon="notifications" title={title} subtitle={t('tags.usage.alarm')} />
+        <ListRow
+          key={index}
+          icon="notifications"
+          hasChevron
+          title={message}
+          subtitle={t('tags.usage.alarm')}
+          onPress={() => navigation.push('AlarmForm', { projectId, alarmId })}
+        />
       );
     }
     if (reference.kind === 'scaleFactor') {
-      const title = reference.tag.name;
+      const { id, name } = reference.tag;
       return (
-        <ListRow key={index} icon="sell" title={title} subtitle={t('tags.usage.scaleFactor')} />
+        <ListRow
+          key={index}
+          icon="sell"
+          hasChevron
+          title={name}
+          subtitle={t('tags.usage.scaleFactor')}
+          onPress={() => navigation.push('TagForm', { projectId, connectionId, tagId: id })}
+        />
       );
     }
     const { panel, widget } = reference;
@@ -51,7 +67,14 @@ export const WhereUsed = memo(function WhereUsed({
         icon={icon as IconName}
         title={getWidgetCaption(widget) || formatMessage({ key: nameKey })}
         subtitle={panel.name}
-        onPress={() => navigation.push('Panel', { projectId, panelId: panel.id, mode: 'design' })}
+        onPress={() =>
+          navigation.push('Panel', {
+            projectId,
+            panelId: panel.id,
+            mode: 'design',
+            widgetId: widget.id,
+          })
+        }
       />
     );
   }

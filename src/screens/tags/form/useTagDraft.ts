@@ -8,6 +8,7 @@ import { useFormatMessage } from '../../../hooks/useFormatMessage';
 import { findTagProblems, normalizeTag, type TagProblems } from '../../../services/tags/tagRules';
 
 const DEFAULT_STRING_LENGTH = 16;
+const EMPTY_STATE = { changes: {} as Partial<Tag>, isSubmitted: false };
 
 export interface TagDraft {
   values: Tag;
@@ -19,22 +20,25 @@ export interface TagDraft {
   getError(field: keyof Tag): string | undefined;
   /** The tag to save, or null after showing the errors. */
   submit(): Tag | null;
-  restart(tag: Tag): void;
+  reset(): void;
 }
 
-function applyChanges(tag: Tag, changes: Partial<Tag>, connection: Connection): Tag {
-  const edited = { ...tag, ...changes };
+/** changes, with the changes of other fields that they imply. */
+function completeChanges(tag: Tag, changes: Partial<Tag>, connection: Connection): Partial<Tag> {
+  const completed = { ...changes };
   if (changes.address !== undefined) {
-    const { resolveAddress } = getProtocolDefinition(connection.protocol);
-    const resolution = resolveAddress(changes.address);
-    const dataTypes = resolution.isValid ? resolution.dataTypes : [];
-    if (!dataTypes.includes(edited.dataType)) edited.dataType = dataTypes[0] ?? edited.dataType;
+    const resolution = getProtocolDefinition(connection.protocol).resolveAddress(changes.address);
+    if (resolution.isValid && !resolution.dataTypes.includes(tag.dataType)) {
+      completed.dataType = resolution.dataTypes[0] ?? tag.dataType;
+    }
     // These were the device's facts about the old address.
-    edited.namespaceUri = undefined;
-    edited.isReadOnlyOnDevice = undefined;
+    completed.namespaceUri = undefined;
+    completed.isReadOnlyOnDevice = undefined;
   }
-  if (edited.dataType === 'String') edited.stringLength ??= DEFAULT_STRING_LENGTH;
-  return edited;
+  if (completed.dataType === 'String') {
+    completed.stringLength = tag.stringLength ?? DEFAULT_STRING_LENGTH;
+  }
+  return completed;
 }
 
 function findProblems(tag: Tag, connection: Connection): TagProblems {
@@ -45,23 +49,24 @@ function findProblems(tag: Tag, connection: Connection): TagProblems {
   return problems;
 }
 
-export function useTagDraft(initialTag: Tag, connection: Connection): TagDraft {
+/** Fields that were not edited follow baseTag, which the Designer or a sync can change meanwhile. */
+export function useTagDraft(baseTag: Tag, connection: Connection): TagDraft {
   const formatMessage = useFormatMessage();
-  const [state, setState] = useState({ values: initialTag, isDirty: false, isSubmitted: false });
-  const { values, isDirty, isSubmitted } = state;
+  const [state, setState] = useState(EMPTY_STATE);
+  const { isSubmitted } = state;
+  const values = useMemo(() => ({ ...baseTag, ...state.changes }), [baseTag, state.changes]);
   const tag = useMemo(() => normalizeTag(values, connection), [values, connection]);
   const problems = findProblems(tag, connection);
   const isReadable = Object.keys(problems).every((field) => field === 'name');
 
   return {
     values,
-    isDirty,
+    isDirty: Object.keys(state.changes).length > 0,
     readableTag: isReadable ? tag : null,
     update: (changes) =>
       setState((current) => ({
         ...current,
-        values: applyChanges(current.values, changes, connection),
-        isDirty: true,
+        changes: { ...current.changes, ...completeChanges(values, changes, connection) },
       })),
     getError(field) {
       const problem = problems[field];
@@ -71,6 +76,6 @@ export function useTagDraft(initialTag: Tag, connection: Connection): TagDraft {
       setState((current) => ({ ...current, isSubmitted: true }));
       return isReadable && !problems.name ? tagSchema.parse(tag) : null;
     },
-    restart: (nextTag) => setState({ values: nextTag, isDirty: false, isSubmitted: false }),
+    reset: () => setState(EMPTY_STATE),
   };
 }

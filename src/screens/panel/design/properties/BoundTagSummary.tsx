@@ -15,11 +15,11 @@ export function BoundTagSummary({
   entry: TagEntry;
 }): ReactElement {
   const { tag, connection } = entry;
-  const value = useLiveValue(useTagPreview(projectId, useIsFocused()), entry);
+  const { value, fault } = useLiveValue(useTagPreview(projectId, useIsFocused()), entry);
   return (
     <>
       <View style={styles.texts}>
-        <AppText variant="rowTitle" numberOfLines={1}>
+        <AppText variant="rowTitle" numberOfLines={4}>
           {tag.name}
         </AppText>
         <AppText
@@ -28,7 +28,7 @@ export function BoundTagSummary({
           numberOfLines={1}
         >{`${connection.name} · ${tag.address}`}</AppText>
       </View>
-      <TagValueText value={value} />
+      <TagValueText value={value} fault={fault} />
     </>
   );
 }

@@ -1,0 +1,29 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { buildConnection, buildTag } from '../../../../test/documentBuilders';
+import { createI18n } from '../../../locales/createI18n';
+import { useTagDraft } from './useTagDraft';
+
+const tag = buildTag();
+const connection = buildConnection({ tags: [tag] });
+const i18n = createI18n();
+
+function renderDraft() {
+  return renderHook((baseTag) => useTagDraft(baseTag, connection), {
+    initialProps: tag,
+    wrapper: ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>,
+  });
+}
+
+test('a scale that was stored while the form was open is not overwritten', () => {
+  const { result, rerender } = renderDraft();
+  act(() => result.current.update({ unit: 'bar' }));
+  rerender({ ...tag, scaleMul: 0.1 });
+  expect(result.current.values).toMatchObject({ unit: 'bar', scaleMul: 0.1 });
+});
+
+test('an address that implies a data type sets it', () => {
+  const { result } = renderDraft();
+  act(() => result.current.update({ address: 'coil:1' }));
+  expect(result.current.values.dataType).toBe('Bool');
+});
