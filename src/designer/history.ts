@@ -6,7 +6,7 @@ import type { ProjectDocument } from '../domain/projectDocument';
 import { clearDanglingReferences } from '../domain/references';
 import { addAlarms } from './derivedAlarms';
 
-export const MAX_UNDO_STEPS = 200;
+const MAX_UNDO_STEPS = 200;
 
 export interface HistoryStep {
   before: Panel;

@@ -13,7 +13,7 @@ function listCandidates(start: number, ends: number[]): number[] {
 }
 
 /** The first position in reading order at which size fits in area and touches no widget. */
-export function findFreePosition(panel: Panel, size: Size, area: Rect): Point | null {
+function findFreePosition(panel: Panel, size: Size, area: Rect): Point | null {
   // The far margins may shrink to one gap, so that two default cards fit across a phone.
   const marginSum = PANEL_MARGIN + WIDGET_GAP;
   const panelArea = {

@@ -5,7 +5,7 @@ import type { PanelSize } from './frames';
 
 export const GRID_SIZE = 8;
 /** In screen points, so that snapping feels the same at every zoom. */
-export const SNAP_DISTANCE_PT = 6;
+const SNAP_DISTANCE_PT = 6;
 
 /** A line across the panel: vertical at x = position for the axis x. */
 export interface Guide {

@@ -315,6 +315,22 @@ test('a tablet shows the palette and the properties beside the canvas', async ({
   await expect(app.find('button', 'Add Label')).toBeInViewport();
 });
 
+test('a rotation keeps what is typed in a sheet of the properties', async ({ app, page }) => {
+  const display = buildWidget({ type: 'numericDisplay' });
+  const canvas = await openDesigner(app, [buildPanel({ widgets: [display] })]);
+  await canvas.tap(display);
+  await app.tap('Add threshold');
+  await app.fill('Value', '15');
+
+  await page.setViewportSize({ width: 800, height: 390 });
+
+  await expect
+    .poll(async () => (await getCenter(app.find('radio', 'Data'))).x)
+    .toBeGreaterThan(400);
+  await app.tap('Save');
+  await expect(app.find('button', '15 and above')).toBeVisible();
+});
+
 test('in landscape, the selection stays clear of the side pane', async ({ app, page }) => {
   await page.setViewportSize({ width: 844, height: 390 });
   const label = buildWidget({ x: 660, y: 160 });

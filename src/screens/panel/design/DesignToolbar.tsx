@@ -9,11 +9,10 @@ import { useObservable } from '../../../hooks/useObservable';
 import { spacing } from '../../../theme/tokens';
 import { createThemedStyles } from '../../../theme/useTheme';
 import type { DesignerProps } from './designer';
+import { TOOLBAR_HEIGHT } from './designerLayout';
 import { ToolButton, type ToolButtonProps } from './ToolButton';
 import { useDesignerActions } from './useDesignerActions';
 import { useSelectedWidgets } from './useSelectedWidgets';
-
-export const TOOLBAR_HEIGHT = 60;
 
 interface DesignToolbarProps extends DesignerProps {
   isVertical?: boolean;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useObservable } from '../../../hooks/useObservable';
+import { TagPickerSheet } from '../../tags/TagPickerSheet';
 import type { DesignerProps } from './designer';
 import { ProjectCheckSheet } from './ProjectCheckSheet';
 import { RetargetSheet } from './RetargetSheet';
@@ -23,6 +24,15 @@ export function DesignerSheets({ designer }: DesignerProps): ReactElement | null
       return null;
     case 'check':
       return <ProjectCheckSheet designer={designer} onClose={closeSheet} />;
+    case 'fromTags':
+      return (
+        <TagPickerSheet
+          isMultiple
+          document={designer.document}
+          onClose={closeSheet}
+          onPick={(entries) => actions.addFromTags(entries.map(({ tag }) => tag))}
+        />
+      );
     case 'retargetSelection':
     case 'retargetPanel':
       return (

@@ -7,7 +7,8 @@ import { createObservable } from '../../../domain/observable';
 
 export type DockContent = 'palette' | 'properties';
 export type PropertiesTab = 'data' | 'style' | 'layout';
-export type DesignerSheet = 'copy' | 'more' | 'check' | 'retargetSelection' | 'retargetPanel';
+export type DesignerSheet =
+  'copy' | 'more' | 'check' | 'fromTags' | 'retargetSelection' | 'retargetPanel';
 
 export interface DragFeedback {
   guides: readonly Guide[];

@@ -1,41 +1,36 @@
-// The palette or the properties, where the screen has room for only one of them.
+// The palette or the properties. It has the same position in the tree in every layout, so that a
+// rotation keeps its input and the sheets that it has opened.
 import { useEffect, type ReactElement } from 'react';
 import { useBackButton } from '../../../hooks/useBackButton';
-import { useObservable } from '../../../hooks/useObservable';
 import type { DesignerProps } from './designer';
-import { DockSheet } from './DockSheet';
+import type { DesignerLayout } from './designerLayout';
+import { DockFrame } from './DockFrame';
 import { Palette } from './palette/Palette';
 import { PropertiesPanel } from './properties/PropertiesPanel';
-import { SidePane } from './SidePane';
-import { useSelectedWidgets } from './useSelectedWidgets';
+import { useDockContent } from './useDockContent';
 
 export function Dock({
   designer,
-  placement,
-}: DesignerProps & { placement: 'bottom' | 'side' }): ReactElement | null {
+  layout,
+}: DesignerProps & { layout: DesignerLayout }): ReactElement | null {
   const { ui } = designer;
-  const content = useObservable(ui.dock);
-  const hasSelection = useSelectedWidgets(designer).length > 0;
-  const isOpen = content === 'palette' || (content === 'properties' && hasSelection);
+  const content = useDockContent(designer, layout);
+  const isClosable = content !== null && layout !== 'tablet';
   const closeDock = (): void => ui.dock.set(null);
-  useBackButton(closeDock, isOpen);
+  useBackButton(closeDock, isClosable);
   // Otherwise the properties would come back by themselves, in the middle of the next drag.
   useEffect(() => {
-    if (!isOpen) ui.dock.set(null);
-  }, [ui, isOpen]);
-  if (!isOpen) return null;
+    if (content === null) ui.dock.set(null);
+  }, [ui, content]);
+  if (content === null) return null;
 
-  const pane =
-    content === 'palette' ? (
-      <Palette designer={designer} columnCount={4} onClose={closeDock} />
-    ) : (
-      <PropertiesPanel designer={designer} onClose={closeDock} />
-    );
-  return placement === 'side' ? (
-    <SidePane side="right" width={344}>
-      {pane}
-    </SidePane>
-  ) : (
-    <DockSheet designer={designer}>{pane}</DockSheet>
+  return (
+    <DockFrame designer={designer} layout={layout}>
+      {content === 'palette' ? (
+        <Palette designer={designer} columnCount={4} onClose={closeDock} />
+      ) : (
+        <PropertiesPanel designer={designer} onClose={isClosable ? closeDock : undefined} />
+      )}
+    </DockFrame>
   );
 }

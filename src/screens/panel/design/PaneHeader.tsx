@@ -48,7 +48,7 @@ export function PaneHeader<Tab extends string>(props: PaneHeaderProps<Tab>): Rea
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm, gap: spacing.sm },
-  untitled: { paddingTop: spacing.sm },
+  untitled: { paddingTop: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   title: { flex: 1 },
   afterIcon: { marginLeft: spacing.md },

@@ -28,6 +28,7 @@ export function ToolButton(props: ToolButtonProps): ReactElement {
       label={props.accessibilityLabel ?? label}
       aria-selected={isActive}
       isDisabled={props.isDisabled}
+      hitSlop={spacing.xs}
       onPress={() => props.onPress()}
       style={[
         styles.button,

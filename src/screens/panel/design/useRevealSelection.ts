@@ -1,5 +1,6 @@
 // While the dock is open, keeps the selection in the part of the canvas that it leaves free.
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { toScreenRect } from '../../../canvas/viewport';
 import { inflateRect } from '../../../designer/hitTest';
 import { calculateBounds, intersectRects } from '../../../domain/geometry';
 import { useObservable } from '../../../hooks/useObservable';
@@ -11,6 +12,19 @@ const HANDLE_CLEARANCE_PT = 16;
 export function revealPanel({ editor, viewportController }: Designer): void {
   const { width, height } = editor.getPanel();
   viewportController.revealRect({ x: 0, y: 0, w: width, h: height });
+}
+
+/** A dock at the side would otherwise leave a narrow panel against it, under the zoom button. */
+function centerNarrowPanel({ editor, viewportController }: Designer): void {
+  const { width, height } = editor.getPanel();
+  const { x, w } = toScreenRect(viewportController.viewport.get(), {
+    x: 0,
+    y: 0,
+    w: width,
+    h: height,
+  });
+  const freeWidth = viewportController.canvasSize.get().w - w;
+  if (freeWidth > 0) viewportController.panBy(freeWidth / 2 - x, 0);
 }
 
 export function revealSelection({ editor, ui, viewportController }: Designer): void {
@@ -40,9 +54,13 @@ export function useRevealSelection(designer: Designer): void {
     wasDockOpened.current ||= isDockOpen;
     if (wasDockOpened.current) revealPanel(designer);
   });
+  const handleWidthChange = useEffectEvent(() => {
+    if (isDockOpen || wasDockOpened.current) centerNarrowPanel(designer);
+  });
   const handleSelectionChange = useEffectEvent(() => {
     if (isDockOpen && !ui.drag.get()) revealSelection(designer);
   });
+  useEffect(() => handleWidthChange(), [canvasSize.w]);
   useEffect(() => handleDockChange(), [isDockOpen, canvasSize]);
   useEffect(() => handleSelectionChange(), [isDockOpen, canvasSize, insets, selection, panel]);
 }

@@ -1,18 +1,17 @@
 // Lays out widgets for chosen tags, or for all that the panel does not show yet.
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { listBoundTags } from '../../../../designer/retarget';
-import { TagPickerSheet } from '../../../tags/TagPickerSheet';
 import type { DesignerProps } from '../designer';
 import { useDesignerActions } from '../useDesignerActions';
 
 export function FromTagsTab({ designer }: DesignerProps): ReactElement {
-  const { document, panel } = designer;
+  const { document, panel, ui } = designer;
   const { t } = useTranslation();
   const { addFromTags } = useDesignerActions(designer);
-  const [isPicking, setIsPicking] = useState(false);
+
   const usedTags = new Set(listBoundTags(document, panel.widgets).map(({ tag }) => tag));
   const unusedTags = document.connections
     .flatMap(({ tags }) => tags)
@@ -23,21 +22,13 @@ export function FromTagsTab({ designer }: DesignerProps): ReactElement {
       <Button
         icon="checklist"
         label={t('designer.fromTags.choose')}
-        onPress={() => setIsPicking(true)}
+        onPress={() => ui.sheet.set('fromTags')}
       />
       {unusedTags.length > 0 && (
         <Button
           variant="secondary"
           label={t('designer.fromTags.addUnused', { count: unusedTags.length })}
           onPress={() => addFromTags(unusedTags)}
-        />
-      )}
-      {isPicking && (
-        <TagPickerSheet
-          isMultiple
-          document={document}
-          onClose={() => setIsPicking(false)}
-          onPick={(entries) => addFromTags(entries.map(({ tag }) => tag))}
         />
       )}
     </>
