@@ -49,7 +49,10 @@ export class ExampleBuilder {
   private readonly panels: { id: string; name: string; widgets: object[] }[] = [];
   private readonly alarms: z.input<typeof alarmSchema>[] = [];
 
-  constructor(private readonly projectId: string) {}
+  constructor(
+    private readonly projectId: string,
+    private readonly connectionName: string,
+  ) {}
 
   /** Adds a tag for each node of process, and returns their ids by node name. */
   addTags<Values>(process: Process<Values>): Record<keyof Values, string> {
@@ -96,7 +99,13 @@ export class ExampleBuilder {
       },
       panels: this.panels.map((panel) => ({ ...panel, ...PANEL_SIZE, background })),
       connections: [
-        { id: `${id}-connection`, name: 'Simulated', protocol: 'Simulated', params: {}, tags },
+        {
+          id: `${id}-connection`,
+          name: this.connectionName,
+          protocol: 'Simulated',
+          params: {},
+          tags,
+        },
       ],
       alarms,
     });

@@ -259,7 +259,7 @@ function addAlarms(builder: ExampleBuilder, tags: Tags, t: TFunction): void {
 }
 
 export function createBoosterExample(t: TFunction): Example {
-  const builder = new ExampleBuilder('example-booster');
+  const builder = new ExampleBuilder('example-booster', t('connections.protocols.Simulated.name'));
   const tags = builder.addTags(booster);
   for (const addPart of [addOverview, addEnergy, addFaults, addAlarms]) addPart(builder, tags, t);
   return builder.build(

@@ -119,7 +119,7 @@ function addHeating(builder: ExampleBuilder, tags: Tags, t: TFunction): void {
 }
 
 export function createHouseExample(t: TFunction): Example {
-  const builder = new ExampleBuilder('example-house');
+  const builder = new ExampleBuilder('example-house', t('connections.protocols.Simulated.name'));
   const tags = builder.addTags(house);
   addEnergy(builder, tags, t);
   addHeating(builder, tags, t);

@@ -215,7 +215,7 @@ function addSymbols(builder: ExampleBuilder, t: TFunction): void {
 }
 
 export function createTourExample(t: TFunction): Example {
-  const builder = new ExampleBuilder('example-tour');
+  const builder = new ExampleBuilder('example-tour', t('connections.protocols.Simulated.name'));
   for (const addPanel of [addDisplays, addControls, addSymbols]) addPanel(builder, t);
   return builder.build(
     t('examples.tour.name'),

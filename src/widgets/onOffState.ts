@@ -27,7 +27,7 @@ export function resolveToggleAction(
   if (value?.quality !== 'Good') return UNKNOWN_STATE_REFUSAL;
   const state = getOnOffState(value.value, props);
   if (state === 'neither') {
-    const params = { value: String(value.value) };
+    const params = { value: typeof value.value === 'number' ? value.value : String(value.value) };
     return { kind: 'refuse', reason: { key: 'widgets.refusals.neitherOnNorOff', params } };
   }
   if (writeKind === 'boolean') return { kind: 'toggle', value: state === 'off' };

@@ -9,6 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { indexTags } from '../../domain/documentQueries';
 import type { ProjectDocument } from '../../domain/projectDocument';
 import { useAppServices } from '../../hooks/useAppServices';
+import { useLocale } from '../../hooks/useLocale';
 import type { Review } from '../../services/acceptance/pendingReview';
 import { spacing } from '../../theme/tokens';
 import { PROTOCOL_ICONS } from '../connections/describeConnection';
@@ -28,6 +29,7 @@ interface ReviewSheetProps {
 export function ReviewSheet({ document, review, onClose }: ReviewSheetProps): ReactElement {
   const { t } = useTranslation();
   const { acceptance, operatorLock } = useAppServices();
+  const { decimalSeparator } = useLocale();
   const { isBusy, run } = useAction();
   const { id: projectId, name } = document.project;
   // The list must not change under the finger that accepts it.
@@ -55,7 +57,7 @@ export function ReviewSheet({ document, review, onClose }: ReviewSheetProps): Re
       heading: index === 0 ? targetHeading : undefined,
       icon: 'touch-app' as const,
       title: target.tag.name,
-      lines: describeTarget(target, tagIndex, t),
+      lines: describeTarget(target, tagIndex, t, decimalSeparator),
       badges: (target.changes.includes('new') ? (['new'] as const) : target.changes).map((change) =>
         t(`projectFiles.review.changes.${change}`),
       ),

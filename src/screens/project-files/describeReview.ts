@@ -2,6 +2,7 @@
 import type { TFunction } from 'i18next';
 import type { Connection } from '../../domain/connection';
 import type { TagIndex } from '../../domain/documentQueries';
+import { formatNumber } from '../../domain/formatNumber';
 import type { ReviewTarget } from '../../services/acceptance/pendingReview';
 import { getWidgetDefinition, type Widget } from '../../widgets/definitions';
 import { getWidgetCaption, requiresConfirmation } from '../../widgets/widgetOperations';
@@ -33,9 +34,11 @@ export function describeHost(connection: Connection, t: TFunction): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-function describeWrittenValue(control: Widget, t: TFunction): string {
+function describeWrittenValue(control: Widget, t: TFunction, decimalSeparator: string): string {
   const describeValues = (values: number[]): string =>
-    t('projectFiles.review.writes', { value: values.join(' / ') });
+    t('projectFiles.review.writes', {
+      value: values.map((value) => formatNumber(value, undefined, decimalSeparator)).join(' / '),
+    });
   switch (control.type) {
     case 'button': {
       const { buttonMode, setValue, onValue, offValue } = control.props;
@@ -62,12 +65,13 @@ function describeControl(
   tagName: string,
   tagIndex: TagIndex,
   t: TFunction,
+  decimalSeparator: string,
 ): string {
   const type = t(getWidgetDefinition(control.type).nameKey);
   const enableName = tagIndex.get(control.bindings.enable ?? '')?.tag.name;
   const parts = [
     t('projectFiles.review.control', { type, caption: getWidgetCaption(control, tagName) }),
-    describeWrittenValue(control, t),
+    describeWrittenValue(control, t, decimalSeparator),
     enableName && t('projectFiles.review.enabledBy', { name: enableName }),
     requiresConfirmation(control) && t('projectFiles.review.asksFirst'),
   ];
@@ -75,18 +79,26 @@ function describeControl(
 }
 
 /** One line for the tag, and one for each kind of control that writes it. */
-export function describeTarget(target: ReviewTarget, tagIndex: TagIndex, t: TFunction): string[] {
+export function describeTarget(
+  target: ReviewTarget,
+  tagIndex: TagIndex,
+  t: TFunction,
+  decimalSeparator: string,
+): string[] {
   const { tag, connection, controls } = target;
+  const formatTerm = (value: number): string => formatNumber(value, undefined, decimalSeparator);
   const parts = [
     connection.name,
     tag.address,
     tag.dataType,
     tag.byteOrder !== 'ABCD' && tag.byteOrder,
-    tag.scaleMul !== 1 && `× ${tag.scaleMul}`,
-    tag.scaleOff !== 0 && `${tag.scaleOff < 0 ? '−' : '+'} ${Math.abs(tag.scaleOff)}`,
+    tag.scaleMul !== 1 && `× ${formatTerm(tag.scaleMul)}`,
+    tag.scaleOff !== 0 && `${tag.scaleOff < 0 ? '−' : '+'} ${formatTerm(Math.abs(tag.scaleOff))}`,
     tag.unit,
     tag.isInverted && t('projectFiles.review.inverted'),
   ];
-  const controlLines = controls.map((control) => describeControl(control, tag.name, tagIndex, t));
+  const controlLines = controls.map((control) =>
+    describeControl(control, tag.name, tagIndex, t, decimalSeparator),
+  );
   return [parts.filter(Boolean).join(' · '), ...new Set(controlLines)];
 }

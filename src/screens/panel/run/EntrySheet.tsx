@@ -2,6 +2,8 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
+import { formatNumber } from '../../../domain/formatNumber';
+import { useLocale } from '../../../hooks/useLocale';
 import { getDataKind } from '../../../widgets/widgetDefinition';
 import { convertWriteValue } from '../../../widgets/onOffState';
 import { KeypadForm } from './KeypadForm';
@@ -11,6 +13,7 @@ import { useEntryStatus, type EntrySheetProps } from './useEntryStatus';
 export function EntrySheet(props: EntrySheetProps): ReactElement {
   const { entry, commands } = props;
   const { title, subtitle } = useEntryStatus(props);
+  const { decimalSeparator } = useLocale();
   const writeKind = getDataKind(entry.tag.dataType);
   return (
     <Sheet title={title} subtitle={subtitle} onClose={() => commands.entry.set(null)}>
@@ -21,7 +24,7 @@ export function EntrySheet(props: EntrySheetProps): ReactElement {
           <Button
             key={value}
             variant="secondary"
-            label={text || String(value)}
+            label={text || formatNumber(value, undefined, decimalSeparator)}
             onPress={() => void commands.submitEntry(entry, convertWriteValue(value, writeKind))}
           />
         ))}
