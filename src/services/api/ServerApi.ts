@@ -1,5 +1,5 @@
 // The routes of the team server that the app uses.
-import { concatenateBytes } from '../project-files/readArchive';
+import { concatBytes } from '../../drivers/binary/ByteWriter';
 import type { Schemas } from './ApiError';
 import { HttpClient, type HttpClientOptions } from './HttpClient';
 
@@ -135,7 +135,7 @@ export class ServerApi {
   uploadImage(hash: string, bytes: Uint8Array): Promise<void> {
     const encoder = new TextEncoder();
     const disposition = 'Content-Disposition: form-data; name="file"; filename="image"';
-    const body = concatenateBytes([
+    const body = concatBytes([
       encoder.encode(`--${hash}\r\n${disposition}\r\n\r\n`),
       bytes,
       encoder.encode(`\r\n--${hash}--\r\n`),

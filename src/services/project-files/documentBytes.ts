@@ -5,7 +5,7 @@ import { parseJson } from '../../domain/parseJson';
 import type { ProjectDocument } from '../../domain/projectDocument';
 import { MAX_IMAGE_BYTE_COUNT, type ImageLibrary } from '../ImageLibrary';
 
-export const MAX_DOCUMENT_BYTE_COUNT = 10 * 1024 * 1024;
+const MAX_DOCUMENT_BYTE_COUNT = 10 * 1024 * 1024;
 const MAX_NESTING_DEPTH = 32;
 const IMAGE_SIGNATURES = [
   [0x89, 0x50, 0x4e, 0x47],

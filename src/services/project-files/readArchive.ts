@@ -1,8 +1,9 @@
 // Unpacks a ZIP archive in memory, within limits that hold even if its headers are wrong.
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import { ReasonError } from '../../domain/message';
+import { concatBytes } from '../../drivers/binary/ByteWriter';
 
-export const MAX_ARCHIVE_BYTE_COUNT = 100 * 1024 * 1024;
+const MAX_ARCHIVE_BYTE_COUNT = 100 * 1024 * 1024;
 const MAX_ENTRY_COUNT = 2000;
 /** Deflate expands at most about 1,000 times, which bounds the work between two size checks. */
 const CHUNK_BYTE_COUNT = 8 * 1024;
@@ -41,16 +42,6 @@ function listEntries(archive: Uint8Array, assertEntrySize: AssertEntrySize): Set
   return names;
 }
 
-export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
 function unpackEntries(
   archive: Uint8Array,
   assertEntrySize: AssertEntrySize,
@@ -71,7 +62,7 @@ function unpackEntries(
       assertArchiveSize(totalByteCount);
       assertEntrySize(entry.name, byteCount);
       chunks.push(chunk);
-      if (isFinal) entries.set(entry.name, concatenateBytes(chunks));
+      if (isFinal) entries.set(entry.name, concatBytes(chunks));
     };
     entry.start();
   });

@@ -4,7 +4,7 @@ import readXlsxFile from 'read-excel-file/universal';
 import { ReasonError } from '../../../domain/message';
 import { createRefusal } from '../importModel';
 
-export const MAX_EXPANDED_MEGABYTES = 100;
+const MAX_EXPANDED_MEGABYTES = 100;
 
 export interface Sheet {
   name: string;

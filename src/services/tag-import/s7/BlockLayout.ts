@@ -26,7 +26,7 @@ function createUnknownLayout(reason: Message): TypeLayout {
 }
 
 /** Null for bounds that are named constants or in descending order. */
-export function parseBounds(bounds: string): Dimension[] | null {
+function parseBounds(bounds: string): Dimension[] | null {
   const dimensions = bounds.split(',').map((range) => {
     const [, lower, upper] = /^\s*([+-]?\d+)\s*\.\.\s*([+-]?\d+)\s*$/.exec(range) ?? [];
     return { lowerBound: Number(lower), length: Number(upper) - Number(lower) + 1 };

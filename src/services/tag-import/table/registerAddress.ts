@@ -58,7 +58,7 @@ function parseRegisterNumber(text: string, radix: 10 | 16): number | null {
 }
 
 /** Splits "100-101" and "40001.3", and removes the thousands separator of "33,029". */
-export function splitRegisterCell(text: string): { first: string; last?: string; bit?: string } {
+function splitRegisterCell(text: string): { first: string; last?: string; bit?: string } {
   if (/^\d[.,]\d+e\+\d+$/i.test(text)) return { first: String(parseNumber(text)) };
   if (GROUPED_DIGITS.test(text)) return { first: text.replace(/\D/, '') };
   const [, first = text, last, bit] =

@@ -79,7 +79,7 @@ export function sampleColumn(table: Table, index: number | undefined, count = 20
 }
 
 /** Null for an empty row and for a repeated header. */
-export function createRow(table: Table, rowIndex: number): Row | null {
+function createRow(table: Table, rowIndex: number): Row | null {
   const cells = table.rows[rowIndex]!;
   const firstText = cells.find((cell) => cell.trim() !== '');
   const isHeader = table.headers.every((header, index) => header === (cells[index]?.trim() ?? ''));
