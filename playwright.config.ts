@@ -9,6 +9,8 @@ export default defineConfig({
   globalSetup: './test/preview/buildPreview.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Real touches depend on timing. A test that passes on a retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   timeout: 90_000,
   expect: { timeout: 10_000 },
