@@ -1,9 +1,6 @@
 // Alarms that the Designer derives: from a widget's threshold, or from those of another tag.
-import { MAX_ALARM_MESSAGE_LENGTH, MAX_ALARMS_PER_PROJECT, type Alarm } from '../domain/alarm';
-import { upsertItems } from '../domain/documentEdits';
+import { MAX_ALARM_MESSAGE_LENGTH, type Alarm } from '../domain/alarm';
 import type { CreateId } from '../domain/fieldSchemas';
-import { ReasonError } from '../domain/message';
-import type { ProjectDocument } from '../domain/projectDocument';
 import type { Threshold } from '../widgets/propSchemas';
 
 type AlarmCondition = Pick<Alarm, 'tagId' | 'condition' | 'limit'>;
@@ -52,15 +49,5 @@ export function copyAlarms(
     const message =
       mapMessage(alarm.message).slice(0, MAX_ALARM_MESSAGE_LENGTH).trim() || alarm.message;
     return [{ ...alarm, id: createId(), tagId, message }];
-  });
-}
-
-export function addAlarms(document: ProjectDocument, alarms: readonly Alarm[]): ProjectDocument {
-  if (alarms.length === 0) return document;
-  const allAlarms = upsertItems(document.alarms, alarms);
-  if (allAlarms.length <= MAX_ALARMS_PER_PROJECT) return { ...document, alarms: allAlarms };
-  throw new ReasonError(`alarm count ${allAlarms.length} exceeds ${MAX_ALARMS_PER_PROJECT}`, {
-    key: 'designer.alarmLimit',
-    params: { limit: MAX_ALARMS_PER_PROJECT },
   });
 }

@@ -1,10 +1,9 @@
 // Undo and redo of one panel, as lists of immutable panels.
 import type { Alarm } from '../domain/alarm';
-import { upsertPanel } from '../domain/documentEdits';
+import { upsertAlarms, upsertPanel } from '../domain/documentEdits';
 import type { Panel } from '../domain/panel';
 import type { ProjectDocument } from '../domain/projectDocument';
 import { clearDanglingReferences } from '../domain/references';
-import { addAlarms } from './derivedAlarms';
 
 const MAX_UNDO_STEPS = 200;
 
@@ -34,7 +33,7 @@ export function recordStep(history: History, step: HistoryStep, isMerged: boolea
 
 /** Tags and panels may have been deleted since step, so references to them are cleared. */
 export function applyStep(document: ProjectDocument, step: HistoryStep): ProjectDocument {
-  return clearDanglingReferences(addAlarms(upsertPanel(document, step.after), step.addedAlarms));
+  return clearDanglingReferences(upsertAlarms(upsertPanel(document, step.after), step.addedAlarms));
 }
 
 export function revertStep(document: ProjectDocument, step: HistoryStep): ProjectDocument {

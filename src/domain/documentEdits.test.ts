@@ -6,6 +6,7 @@ import {
   deleteTags,
   movePanel,
   resizePanel,
+  upsertAlarms,
   upsertTags,
 } from './documentEdits';
 import { getWriteTagId } from './widgetBase';
@@ -72,4 +73,12 @@ test('the 501st tag is refused with the number that still fit', () => {
       reason: { key: 'validation.tagLimit', params: { limit: 500, count: 497 } },
     }),
   );
+});
+
+test('the 2001st alarm is refused', () => {
+  const alarms = Array.from({ length: 2000 }, (_, index) => ({
+    ...document.alarms[0],
+    id: `alarm${index}`,
+  }));
+  expect(() => upsertAlarms(document, alarms)).toThrow('alarm count 2001 exceeds 2000');
 });

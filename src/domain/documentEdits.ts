@@ -1,4 +1,5 @@
 // Pure edits of a project document. A refused edit throws a ReasonError and changes nothing.
+import { MAX_ALARMS_PER_PROJECT, type Alarm } from './alarm';
 import { MAX_TAGS_PER_CONNECTION, type Connection } from './connection';
 import { clamp } from './geometry';
 import { ReasonError } from './message';
@@ -114,4 +115,18 @@ export function deleteTags(
       : connection,
   );
   return clearDanglingReferences({ ...document, connections });
+}
+
+/** Adds or replaces alarms, all or none. */
+export function upsertAlarms(
+  document: ProjectDocument,
+  changedAlarms: readonly Alarm[],
+): ProjectDocument {
+  if (changedAlarms.length === 0) return document;
+  const alarms = upsertItems(document.alarms, changedAlarms);
+  if (alarms.length <= MAX_ALARMS_PER_PROJECT) return { ...document, alarms };
+  throw new ReasonError(`alarm count ${alarms.length} exceeds ${MAX_ALARMS_PER_PROJECT}`, {
+    key: 'validation.alarmLimit',
+    params: { limit: MAX_ALARMS_PER_PROJECT },
+  });
 }

@@ -111,11 +111,11 @@ test.describe('with a Modbus server', () => {
     await test.step('duplicate them for P102, and fix what the check finds', async () => {
       await app.tap('Copy');
       await app.tap(/^Duplicate with other tags/);
-      await expect(app.findText('2 of 2 tags matched')).toBeVisible();
+      await expect(app.findText('Tags matched: 2 of 2')).toBeVisible();
       await app.tap('Duplicate');
       await app.tap('Done');
       await app.tap('Check, 1 problem');
-      await app.tap(/^P102_Run, Tag is Read/);
+      await app.tap(/^P102_Run, Read-only tag/);
       await app.tap('Make writable');
     });
 

@@ -4,7 +4,7 @@ export const designer: Catalog['designer'] = {
   saveStates: {
     Saved: 'Gespeichert',
     Pending: 'Speichert…',
-    Failed: 'Nicht gespeichert. Neuer Versuch…',
+    Failed: 'Nicht gespeichert',
   },
   undo: 'Rückgängig',
   redo: 'Wiederholen',
@@ -12,7 +12,6 @@ export const designer: Catalog['designer'] = {
     'Ein Bild fasst bis zu {{limit}} Objekte, und dieses ist voll. Es wurde nichts hinzugefügt.',
   widgetLimit:
     'Ein Bild fasst bis zu {{limit}} Objekte. Hinzu kämen {{addedCount}}, Platz ist für {{freeCount}}. Es wurde nichts hinzugefügt.',
-  alarmLimit: 'Ein Projekt fasst bis zu {{limit}} Alarme. Es wurde nichts hinzugefügt.',
   toolbar: {
     label: 'Editor-Werkzeuge',
     select: 'Auswahl',
@@ -168,7 +167,7 @@ export const designer: Catalog['designer'] = {
     keepUnchangedHelp: 'Für gemeinsame Werte. Bedienelemente bleiben nie verknüpft.',
     copyAlarms_one: 'Auch {{count}} Alarm kopieren',
     copyAlarms_other: 'Auch {{count}} Alarme kopieren',
-    summary: '{{matchCount}} von {{count}} Variablen zugeordnet',
+    summary: 'Zugeordnete Variablen: {{matchCount}} von {{count}}',
     noTags: 'Diese Objekte haben keine Variablen, daher ändern sich nur ihre Texte.',
     outcomes: {
       matched: '{{targetName}} an {{connection}}',

@@ -7,6 +7,8 @@ export const panels: Catalog['panels'] = {
   count_one: '{{count}} Bild',
   count_other: '{{count}} Bilder',
   defaultName: 'Bild',
+  deleteEmptyText:
+    'Es enthält keine Objekte. Tasten, die zu diesem Bild führen, verlieren ihr Ziel.',
   deleteText_one:
     '{{count}} Objekt darin wird gelöscht, und Tasten, die zu diesem Bild führen, verlieren ihr Ziel.',
   deleteText_other:

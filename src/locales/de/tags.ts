@@ -35,7 +35,6 @@ export const tags: Catalog['tags'] = {
       '{{count}} Variable bleibt schreibgeschützt, da ihre Adresse nicht schreibbar ist.',
     skippedReadOnly_other:
       '{{count}} Variablen bleiben schreibgeschützt, da ihre Adressen nicht schreibbar sind.',
-    panel: 'Bild',
   },
   usage: {
     title: 'Querverweise',
@@ -57,6 +56,8 @@ export const tags: Catalog['tags'] = {
     addressExample: 'Zum Beispiel {{example}}',
     dataType: 'Datentyp',
     dataTypeMismatch: 'Dieser Datentyp passt nicht zur Adresse',
+    dataKindChanged:
+      'Diese Variable wird als {{dataType}} verwendet. Prüfen Sie, ob alles unter Querverweise zum neuen Typ passt.',
     stringLength: 'Textlänge',
     byteOrder: 'Byte-Reihenfolge',
     byteOrderHelp: 'Wählen Sie den plausiblen Wert.',
@@ -134,10 +135,9 @@ export const tags: Catalog['tags'] = {
     needsName: 'Geben Sie den Namensteil ein, der sich ändert, z. B. P101 und P102.',
     nameUnchanged: '{{name}} enthält „{{find}}“ nicht.',
     nameTooLong: 'Der Name der Kopie von {{name}} ist leer oder zu lang.',
-    addressUnchanged:
-      'Die Kopie von {{name}} hätte die Adresse einer anderen ausgewählten Variablen oder Kopie. Ändern Sie den Versatz oder die Adresse.',
+    addressInUse:
+      'Die Kopie von {{name}} hätte die Adresse von {{otherName}}. Ändern Sie den Versatz oder die Adresse.',
     addressOutOfRange: 'Die Kopie von {{name}} hätte keine gültige Adresse.',
-    alarmLimit: 'Ein Projekt fasst bis zu {{limit}} Alarme.',
   },
   browse: {
     title: 'Durchsuchen',

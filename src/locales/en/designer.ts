@@ -1,11 +1,10 @@
 export const designer = {
-  saveStates: { Saved: 'Saved', Pending: 'Saving…', Failed: 'Not saved. Trying again…' },
+  saveStates: { Saved: 'Saved', Pending: 'Saving…', Failed: 'Not saved' },
   undo: 'Undo',
   redo: 'Redo',
   panelFull: 'A panel holds up to {{limit}} widgets, and this one is full. Nothing was added.',
   widgetLimit:
     'A panel holds up to {{limit}} widgets. This would add {{addedCount}}, and there is room for {{freeCount}}. Nothing was added.',
-  alarmLimit: 'A project holds up to {{limit}} alarms. Nothing was added.',
   toolbar: {
     label: 'Designer tools',
     select: 'Select',
@@ -73,7 +72,7 @@ export const designer = {
     choose: 'Choose a tag',
     missing: 'Tag missing. Choose another',
     wrongType: 'This widget cannot use a tag of that data type',
-    readTag: '{{name}} is set to Read, so this control cannot write to it.',
+    readTag: '{{name}} is read-only, so this control cannot write to it.',
     makeWritable: 'Make writable',
     madeWritable: '{{name}} is now writable',
     readOnly: '{{name}} is read-only on the device. Choose another tag to write to.',
@@ -81,7 +80,6 @@ export const designer = {
   scale: {
     label: 'Scale',
     none: 'None',
-
     title: 'Scale of {{name}}',
     text: 'The scale belongs to the tag, so it changes every widget, write and alarm that uses it. Undo does not take it back.',
   },
@@ -149,7 +147,7 @@ export const designer = {
     keepUnchangedHelp: 'For values that both share. Controls are never kept.',
     copyAlarms_one: 'Copy {{count}} alarm too',
     copyAlarms_other: 'Copy {{count}} alarms too',
-    summary: '{{matchCount}} of {{count}} tags matched',
+    summary: 'Tags matched: {{matchCount}} of {{count}}',
     noTags: 'These widgets have no tags, so only their texts change.',
     outcomes: {
       matched: '{{targetName}} on {{connection}}',
@@ -172,7 +170,7 @@ export const designer = {
     problems: {
       unbound: 'No tag',
       wrongType: 'Wrong tag type',
-      readTag: 'Tag is Read',
+      readTag: 'Read-only tag',
       noTarget: 'No panel',
     },
   },

@@ -5,6 +5,7 @@ export const panels = {
   count_one: '{{count}} panel',
   count_other: '{{count}} panels',
   defaultName: 'Panel',
+  deleteEmptyText: 'It has no widgets. Buttons that go to it lose their target.',
   deleteText_one: 'Its {{count}} widget is deleted, and buttons that go to it lose their target.',
   deleteText_other:
     'Its {{count}} widgets are deleted, and buttons that go to it lose their target.',

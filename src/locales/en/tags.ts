@@ -28,7 +28,6 @@ export const tags = {
     skippedReadOnly_one: '{{count}} tag stays read-only, because its address cannot be written.',
     skippedReadOnly_other:
       '{{count}} tags stay read-only, because their addresses cannot be written.',
-    panel: 'Panel',
   },
   usage: {
     title: 'Where used',
@@ -49,6 +48,8 @@ export const tags = {
     addressExample: 'For example {{example}}',
     dataType: 'Data type',
     dataTypeMismatch: 'This data type does not fit the address',
+    dataKindChanged:
+      'This tag is in use as {{dataType}}. Check that everything under Where used suits the new type.',
     stringLength: 'Text length',
     byteOrder: 'Byte order',
     byteOrderHelp: 'Choose the reading that makes sense.',
@@ -122,10 +123,9 @@ export const tags = {
     needsName: 'Enter the part of the names that changes, such as P101 and P102.',
     nameUnchanged: '{{name}} does not contain “{{find}}”.',
     nameTooLong: 'The name of the copy of {{name}} is empty or too long.',
-    addressUnchanged:
-      'The copy of {{name}} would have the address of another selected tag or copy. Change the offset or the address.',
+    addressInUse:
+      'The copy of {{name}} would have the address of {{otherName}}. Change the offset or the address.',
     addressOutOfRange: 'The copy of {{name}} would have no valid address.',
-    alarmLimit: 'A project holds up to {{limit}} alarms.',
   },
   browse: {
     title: 'Browse',

@@ -1,14 +1,13 @@
 import type { Catalog } from '../en';
 
 export const designer: Catalog['designer'] = {
-  saveStates: { Saved: 'Guardado', Pending: 'Guardando…', Failed: 'Sin guardar. Reintentando…' },
+  saveStates: { Saved: 'Guardado', Pending: 'Guardando…', Failed: 'Sin guardar' },
   undo: 'Deshacer',
   redo: 'Rehacer',
   panelFull:
     'Una pantalla admite hasta {{limit}} objetos y esta está llena. No se ha añadido nada.',
   widgetLimit:
     'Una pantalla admite hasta {{limit}} objetos. Se añadirían {{addedCount}} y hay sitio para {{freeCount}}. No se ha añadido nada.',
-  alarmLimit: 'Un proyecto admite hasta {{limit}} alarmas. No se ha añadido nada.',
   toolbar: {
     label: 'Herramientas del editor',
     select: 'Elegir',

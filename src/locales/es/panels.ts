@@ -7,6 +7,7 @@ export const panels: Catalog['panels'] = {
   count_one: '{{count}} pantalla',
   count_other: '{{count}} pantallas',
   defaultName: 'Pantalla',
+  deleteEmptyText: 'No tiene objetos. Los botones que llevan a esta pantalla pierden su destino.',
   deleteText_one:
     'Se elimina {{count}} objeto, y los botones que llevan a esta pantalla pierden su destino.',
   deleteText_other:

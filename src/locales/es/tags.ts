@@ -31,7 +31,6 @@ export const tags: Catalog['tags'] = {
       '{{count}} variable sigue en solo lectura porque su dirección no se puede escribir.',
     skippedReadOnly_other:
       '{{count}} variables siguen en solo lectura porque sus direcciones no se pueden escribir.',
-    panel: 'Pantalla',
   },
   usage: {
     title: 'Referencias cruzadas',
@@ -52,6 +51,8 @@ export const tags: Catalog['tags'] = {
     addressExample: 'Por ejemplo, {{example}}',
     dataType: 'Tipo de datos',
     dataTypeMismatch: 'Este tipo de datos no corresponde a la dirección',
+    dataKindChanged:
+      'Esta variable se usa como {{dataType}}. Compruebe que todas sus referencias cruzadas admiten el nuevo tipo.',
     stringLength: 'Longitud del texto',
     byteOrder: 'Orden de bytes',
     byteOrderHelp: 'Elija la lectura que tenga sentido.',
@@ -127,10 +128,9 @@ export const tags: Catalog['tags'] = {
     needsName: 'Introduzca la parte de los nombres que cambia, como P101 y P102.',
     nameUnchanged: '{{name}} no contiene «{{find}}».',
     nameTooLong: 'El nombre de la copia de {{name}} está vacío o es demasiado largo.',
-    addressUnchanged:
-      'La copia de {{name}} tendría la dirección de otra variable seleccionada o de otra copia. Cambie el offset o la dirección.',
+    addressInUse:
+      'La copia de {{name}} tendría la dirección de {{otherName}}. Cambie el offset o la dirección.',
     addressOutOfRange: 'La copia de {{name}} no tendría una dirección válida.',
-    alarmLimit: 'Un proyecto admite hasta {{limit}} alarmas.',
   },
   browse: {
     title: 'Explorar',

@@ -4,7 +4,7 @@ export const designer: Catalog['designer'] = {
   saveStates: {
     Saved: 'Enregistré',
     Pending: 'Enregistrement…',
-    Failed: 'Non enregistré. Nouvel essai…',
+    Failed: 'Non enregistré',
   },
   undo: 'Annuler',
   redo: 'Rétablir',
@@ -12,7 +12,6 @@ export const designer: Catalog['designer'] = {
     'Une vue contient jusqu’à {{limit}} objets, et celle-ci est pleine. Rien n’a été ajouté.',
   widgetLimit:
     'Une vue contient jusqu’à {{limit}} objets. Il faudrait en ajouter {{addedCount}}, et il reste de la place pour {{freeCount}}. Rien n’a été ajouté.',
-  alarmLimit: 'Un projet contient jusqu’à {{limit}} alarmes. Rien n’a été ajouté.',
   toolbar: {
     label: 'Outils de l’éditeur',
     select: 'Sélection',

@@ -7,6 +7,8 @@ export const panels: Catalog['panels'] = {
   count_one: '{{count}} vue',
   count_other: '{{count}} vues',
   defaultName: 'Vue',
+  deleteEmptyText:
+    'Elle ne contient aucun objet. Les boutons qui mènent à cette vue perdent leur cible.',
   deleteText_one:
     '{{count}} objet est supprimé, et les boutons qui mènent à cette vue perdent leur cible.',
   deleteText_other:

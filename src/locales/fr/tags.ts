@@ -32,7 +32,6 @@ export const tags: Catalog['tags'] = {
       '{{count}} variable reste en lecture seule, car son adresse ne peut pas être écrite.',
     skippedReadOnly_other:
       '{{count}} variables restent en lecture seule, car leurs adresses ne peuvent pas être écrites.',
-    panel: 'Vue',
   },
   usage: {
     title: 'Références croisées',
@@ -54,6 +53,8 @@ export const tags: Catalog['tags'] = {
     addressExample: 'Par exemple {{example}}',
     dataType: 'Type de données',
     dataTypeMismatch: 'Ce type de données ne convient pas à l’adresse',
+    dataKindChanged:
+      'Cette variable est utilisée comme {{dataType}}. Vérifiez que toutes ses références croisées conviennent au nouveau type.',
     stringLength: 'Longueur du texte',
     byteOrder: 'Ordre des octets',
     byteOrderHelp: 'Choisissez la valeur plausible.',
@@ -131,10 +132,9 @@ export const tags: Catalog['tags'] = {
     needsName: 'Saisissez la partie des noms qui change, comme P101 et P102.',
     nameUnchanged: '{{name}} ne contient pas « {{find}} ».',
     nameTooLong: 'Le nom de la copie de {{name}} est vide ou trop long.',
-    addressUnchanged:
-      'La copie de {{name}} aurait l’adresse d’une autre variable sélectionnée ou d’une autre copie. Changez le décalage ou l’adresse.',
+    addressInUse:
+      'La copie de {{name}} aurait l’adresse de {{otherName}}. Changez le décalage ou l’adresse.',
     addressOutOfRange: 'La copie de {{name}} n’aurait pas d’adresse valide.',
-    alarmLimit: 'Un projet contient jusqu’à {{limit}} alarmes.',
   },
   browse: {
     title: 'Explorer',

@@ -10,8 +10,8 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TopBar } from '../../components/TopBar';
-import { addAlarms } from '../../designer/derivedAlarms';
 import { alarmSchema, type Alarm } from '../../domain/alarm';
+import { upsertAlarms } from '../../domain/documentEdits';
 import { createRuleError } from '../../domain/message';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -59,7 +59,7 @@ export function AlarmFormScreen({
   const save = form.handleSubmit(
     (fields) => {
       const alarm = { ...fields, id: alarmId ?? createId() };
-      if (editProject((current) => addAlarms(current, [alarm]))) leave();
+      if (editProject((current) => upsertAlarms(current, [alarm]))) leave();
     },
     () => feedback.showToast(t('app.checkFields'), 'warning'),
   );

@@ -42,7 +42,10 @@ export function ConnectionsSection({ document }: SectionProps): ReactElement {
     const usage = describeTagUsage(document, new Set(tags.map((tag) => tag.id)), t);
     const isConfirmed = await feedback.confirm({
       title: t('projects.deleteTitle', { name }),
-      text: `${t('connections.deleteText', { count: tags.length })}\n${usage}`,
+      text:
+        tags.length === 0
+          ? usage
+          : `${t('connections.deleteText', { count: tags.length })}\n${usage}`,
       confirmLabel: t('actions.delete'),
       isDanger: true,
     });

@@ -39,9 +39,10 @@ export function PanelMenu({ document, panel, onEdit, onClose }: PanelMenuProps):
   }
 
   async function confirmDeletion(): Promise<void> {
+    const count = panel.widgets.length;
     const isConfirmed = await feedback.confirm({
       title: t('projects.deleteTitle', { name: panel.name }),
-      text: t('panels.deleteText', { count: panel.widgets.length }),
+      text: count === 0 ? t('panels.deleteEmptyText') : t('panels.deleteText', { count }),
       confirmLabel: t('actions.delete'),
       isDanger: true,
     });

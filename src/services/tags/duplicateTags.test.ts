@@ -37,8 +37,8 @@ test('a copy uses the copy of its scale factor', () => {
 });
 
 test.each([
-  ['no offset', { addressOffset: 0 }, 'tags.duplicate.addressUnchanged'],
-  ['an offset into the originals', { addressOffset: 2 }, 'tags.duplicate.addressUnchanged'],
+  ['no offset', { addressOffset: 0 }, 'tags.duplicate.addressInUse'],
+  ['an offset into the originals', { addressOffset: 2 }, 'tags.duplicate.addressInUse'],
   ['an offset past the range', { addressOffset: 70_000 }, 'tags.duplicate.addressOutOfRange'],
   [
     'a part that a name lacks',
@@ -48,6 +48,13 @@ test.each([
   ['more than 500 tags', { copyCount: 166 }, 'validation.tagLimit'],
 ])('%s is refused', (_name, options, key) => {
   expect(() => duplicate(options)).toThrow(haveReason(key));
+});
+
+test('a copy on the address of an unselected tag is refused', () => {
+  const [speed] = connection.tags;
+  expect(() => duplicate({ addressOffset: 2 }, [speed])).toThrow(
+    haveReason('tags.duplicate.addressInUse'),
+  );
 });
 
 test('a copy of a connection refers to none of the original tags', () => {

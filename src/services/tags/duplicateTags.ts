@@ -1,7 +1,7 @@
 // Repeated equipment: copies of tags with other names and addresses, and of whole connections.
-import { MAX_ALARM_MESSAGE_LENGTH, MAX_ALARMS_PER_PROJECT, type Alarm } from '../../domain/alarm';
+import { MAX_ALARM_MESSAGE_LENGTH, type Alarm } from '../../domain/alarm';
 import type { Connection } from '../../domain/connection';
-import { upsertConnection, upsertTags } from '../../domain/documentEdits';
+import { upsertAlarms, upsertConnection, upsertTags } from '../../domain/documentEdits';
 import type { CreateId } from '../../domain/fieldSchemas';
 import { ReasonError, type MessageKey } from '../../domain/message';
 import type { ProjectDocument } from '../../domain/projectDocument';
@@ -38,10 +38,14 @@ function replaceText(text: string, { find, replaceWith }: Replacement, copyIndex
   return find === '' ? text : text.split(find).join(incrementLastNumber(replaceWith, copyIndex));
 }
 
-function createRefusal(key: MessageKey, tag: Tag, find = ''): ReasonError {
+function createRefusal(
+  key: MessageKey,
+  tag: Tag,
+  params: Record<string, string> = {},
+): ReasonError {
   return new ReasonError(`duplication of tag ${tag.name} refused: ${key}`, {
     key,
-    params: { name: tag.name, find },
+    params: { name: tag.name, ...params },
   });
 }
 
@@ -73,16 +77,7 @@ function copyWithAlarms(
   };
 }
 
-function addAlarms(document: ProjectDocument, newAlarms: readonly Alarm[]): ProjectDocument {
-  const alarms = [...document.alarms, ...newAlarms];
-  if (alarms.length <= MAX_ALARMS_PER_PROJECT) return { ...document, alarms };
-  throw new ReasonError(`alarm count ${alarms.length} exceeds ${MAX_ALARMS_PER_PROJECT}`, {
-    key: 'tags.duplicate.alarmLimit',
-    params: { limit: MAX_ALARMS_PER_PROJECT },
-  });
-}
-
-function moveTag(
+function applyDuplication(
   tag: Tag,
   options: TagDuplication,
   copyIndex: number,
@@ -90,7 +85,7 @@ function moveTag(
 ): Tag {
   const name = replaceText(tag.name, options.name, copyIndex).trim();
   if (!tag.name.includes(options.name.find)) {
-    throw createRefusal('tags.duplicate.nameUnchanged', tag, options.name.find);
+    throw createRefusal('tags.duplicate.nameUnchanged', tag, { find: options.name.find });
   }
   if (!tagSchema.shape.name.safeParse(name).success) {
     throw createRefusal('tags.duplicate.nameTooLong', tag);
@@ -125,25 +120,30 @@ export function duplicateTags(
     throw new ReasonError('name.find is empty', { key: 'tags.duplicate.needsName' });
   }
   const definition = getProtocolDefinition(connection.protocol);
-  const getTarget = ({ address }: Tag): string => {
+  const getCanonicalAddress = ({ address }: Tag): string => {
     const resolution = definition.resolveAddress(address);
     return resolution.isValid ? resolution.canonicalAddress : address;
   };
-  // A copy on the address of the original would make one drive's controls move another.
-  const usedTargets = new Set(sourceTags.map(getTarget));
+  // A copy on the address of another tag would make one drive's controls move another.
+  const namesByAddress = new Map(
+    connection.tags.map((tag) => [getCanonicalAddress(tag), tag.name]),
+  );
   const copies: Copies = { tags: [], alarms: [] };
 
   for (let copyIndex = 0; copyIndex < options.copyCount; copyIndex += 1) {
-    const movedTags = sourceTags.map((tag) => moveTag(tag, options, copyIndex, definition));
-    const collidingTag = sourceTags[movedTags.findIndex((tag) => usedTargets.has(getTarget(tag)))];
-    if (collidingTag) throw createRefusal('tags.duplicate.addressUnchanged', collidingTag);
-    for (const tag of movedTags) usedTargets.add(getTarget(tag));
+    const movedTags = sourceTags.map((tag) => {
+      const movedTag = applyDuplication(tag, options, copyIndex, definition);
+      const otherName = namesByAddress.get(getCanonicalAddress(movedTag));
+      if (otherName) throw createRefusal('tags.duplicate.addressInUse', tag, { otherName });
+      return movedTag;
+    });
+    for (const tag of movedTags) namesByAddress.set(getCanonicalAddress(tag), tag.name);
     const replaceWith = incrementLastNumber(options.name.replaceWith, copyIndex);
     const copy = copyWithAlarms(document, movedTags, { ...options.name, replaceWith }, createId);
     copies.tags.push(...copy.tags);
     copies.alarms.push(...copy.alarms);
   }
-  const edited = addAlarms(upsertTags(document, connection.id, copies.tags), copies.alarms);
+  const edited = upsertAlarms(upsertTags(document, connection.id, copies.tags), copies.alarms);
   return { document: edited, copies: copies.tags };
 }
 
@@ -156,5 +156,5 @@ export function addConnectionCopy(
 ): ProjectDocument {
   const label = { find: source.name, replaceWith: connection.name };
   const { tags, alarms } = copyWithAlarms(document, connection.tags, label, createId);
-  return addAlarms(upsertConnection(document, { ...connection, tags }), alarms);
+  return upsertAlarms(upsertConnection(document, { ...connection, tags }), alarms);
 }

@@ -2,10 +2,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components/Sheet';
-import { addAlarms } from '../../../designer/derivedAlarms';
 import { replaceInLabel } from '../../../designer/retarget';
 import { createUniqueName } from '../../../domain/createUniqueName';
-import { upsertPanel } from '../../../domain/documentEdits';
+import { upsertAlarms, upsertPanel } from '../../../domain/documentEdits';
 import { duplicatePanel } from '../../../domain/duplicateProject';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useEditProject } from '../../../hooks/useEditProject';
@@ -38,7 +37,7 @@ export function RetargetSheet({
     const usedNames = document.panels.map(({ name }) => name);
     const name = createUniqueName(replaceInLabel(panel.name, rule).trim() || panel.name, usedNames);
     const copy = duplicatePanel({ ...panel, widgets }, name, createId);
-    if (!editProject((current) => addAlarms(upsertPanel(current, copy), alarms))) return;
+    if (!editProject((current) => upsertAlarms(upsertPanel(current, copy), alarms))) return;
     onClose();
     designer.showPanel(copy.id, []);
     feedback.showToast(t('designer.retarget.panelCreated', { name }), 'success');

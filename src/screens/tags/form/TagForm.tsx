@@ -17,6 +17,7 @@ import type { Connection } from '../../../domain/connection';
 import { isNumericType } from '../../../domain/dataType';
 import { upsertTags } from '../../../domain/documentEdits';
 import type { ProjectDocument } from '../../../domain/projectDocument';
+import { collectReferences } from '../../../domain/references';
 import { tagSchema, type Tag } from '../../../domain/tag';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
@@ -25,6 +26,7 @@ import { useEditProject } from '../../../hooks/useEditProject';
 import { canMakeWritable } from '../../../services/tags/tagRules';
 import { MAX_CONTENT_WIDTH } from '../../../theme/tokens';
 import { createThemedStyles } from '../../../theme/useTheme';
+import { getDataKind } from '../../../widgets/widgetDefinition';
 import { PreviewStatusNotice } from '../PreviewStatusNotice';
 import { useDeleteTags } from '../useDeleteTags';
 import { useTagPreview } from '../useTagPreview';
@@ -74,6 +76,11 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
   const previewTag = readableTag && settledTag;
   const isReadOnlyAddress =
     readableTag !== null && !canMakeWritable({ tag: readableTag, connection });
+
+  const isKindChangedInUse =
+    storedTag &&
+    getDataKind(storedTag.dataType) !== getDataKind(values.dataType) &&
+    collectReferences(document).tagReferences.some(({ tagId }) => tagId === storedTag.id);
 
   function closeForm(): void {
     allowLeaving();
@@ -165,6 +172,13 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
           preview={preview}
           previewTag={previewTag}
         />
+        {isKindChangedInUse && (
+          <Notice
+            tone="warning"
+            icon="warning"
+            text={t('tags.form.dataKindChanged', { dataType: storedTag.dataType })}
+          />
+        )}
         {preview && <PreviewStatusNotice preview={preview} connectionId={connection.id} />}
         {isNumericType(values.dataType) && <ScaleFields draft={draft} />}
         <SwitchField
