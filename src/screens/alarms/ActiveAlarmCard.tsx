@@ -11,6 +11,9 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { PRIORITY_ICONS } from './priorityIcons';
 import { useTextFormatter } from './useTextFormatter';
 
+/** The operator must be able to read all of a message before acknowledging it. */
+const MAX_MESSAGE_LINE_COUNT = 12;
+
 interface ActiveAlarmCardProps {
   entry: AlarmEntry;
   alarms: AlarmMonitor;
@@ -45,6 +48,7 @@ export const ActiveAlarmCard = memo(function ActiveAlarmCard({
         icon={shelf ? 'snooze' : icon.name}
         iconColor={entry.isActive && !shelf ? icon.color : 'secondaryText'}
         title={name}
+        titleLineCount={MAX_MESSAGE_LINE_COUNT}
         subtitle={lines.filter(Boolean).join('\n')}
         subtitleLineCount={4}
         onPress={() => onOpenMenu(id)}

@@ -54,6 +54,7 @@ export const EventRow = memo(function EventRow({ event }: { event: LogEvent }): 
       icon={name}
       iconColor={color}
       title={subject || action}
+      titleLineCount={5}
       subtitle={[details.filter(Boolean).join(' · '), note].filter(Boolean).join('\n')}
       subtitleLineCount={5}
       trailing={event.isSimulated && <Badge tone="warning" label={t('alarms.log.simulated')} />}

@@ -11,8 +11,8 @@ import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../services/lock/OperatorLock
 import { fonts, radius, spacing } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 
-const PORTRAIT_ROWS = ['123', '456', '789'];
-const LANDSCAPE_ROWS = ['12345', '67890'];
+/** Below this window height, a landscape window has the keys in two rows. */
+const MIN_STACKED_HEIGHT = 560;
 
 interface PinPadProps {
   submitLabel: string;
@@ -26,7 +26,7 @@ export function PinPad({ submitLabel, error, isDisabled, onSubmit }: PinPadProps
   const { width, height } = useWindowDimensions();
   const styles = useStyles();
   const [pin, setPin] = useState('');
-  const isLandscape = width > height;
+  const isWide = width > height && height < MIN_STACKED_HEIGHT;
 
   function renderDigit(digit: string): ReactElement {
     return (
@@ -44,6 +44,32 @@ export function PinPad({ submitLabel, error, isDisabled, onSubmit }: PinPadProps
     );
   }
 
+  function renderDigitRow(digits: string): ReactElement {
+    return <Row key={digits}>{[...digits].map(renderDigit)}</Row>;
+  }
+
+  const backspaceKey = (
+    <Touchable
+      label={t('run.entry.backspace')}
+      isDisabled={pin === ''}
+      onPress={() => setPin((current) => current.slice(0, -1))}
+      style={styles.key}
+    >
+      <Icon name="backspace" />
+    </Touchable>
+  );
+  const submitButton = (
+    <Button
+      label={submitLabel}
+      isDisabled={isDisabled || pin.length < MIN_PIN_LENGTH}
+      onPress={() => {
+        setPin('');
+        onSubmit(pin);
+      }}
+      style={styles.submit}
+    />
+  );
+
   return (
     <View style={styles.pad}>
       <View
@@ -58,29 +84,27 @@ export function PinPad({ submitLabel, error, isDisabled, onSubmit }: PinPadProps
       <AppText role={error ? 'alert' : undefined} color="dangerText" style={styles.error}>
         {error}
       </AppText>
-      {(isLandscape ? LANDSCAPE_ROWS : PORTRAIT_ROWS).map((digits) => (
-        <Row key={digits}>{[...digits].map(renderDigit)}</Row>
-      ))}
-      <Row>
-        <Touchable
-          label={t('run.entry.backspace')}
-          isDisabled={pin === ''}
-          onPress={() => setPin((current) => current.slice(0, -1))}
-          style={styles.key}
-        >
-          <Icon name="backspace" />
-        </Touchable>
-        {!isLandscape && renderDigit('0')}
-        <Button
-          label={submitLabel}
-          isDisabled={isDisabled || pin.length < MIN_PIN_LENGTH}
-          onPress={() => {
-            setPin('');
-            onSubmit(pin);
-          }}
-          style={styles.submit}
-        />
-      </Row>
+      {isWide ? (
+        <>
+          <View style={styles.wideRow}>
+            <View style={styles.digits}>{renderDigitRow('12345')}</View>
+            <View style={styles.action}>{backspaceKey}</View>
+          </View>
+          <View style={styles.wideRow}>
+            <View style={styles.digits}>{renderDigitRow('67890')}</View>
+            <View style={styles.action}>{submitButton}</View>
+          </View>
+        </>
+      ) : (
+        <>
+          {['123', '456', '789'].map(renderDigitRow)}
+          <Row>
+            {backspaceKey}
+            {renderDigit('0')}
+            {submitButton}
+          </Row>
+        </>
+      )}
     </View>
   );
 }
@@ -91,6 +115,9 @@ const useStyles = createThemedStyles((colors) => ({
   dot: { width: 16, height: 16, borderRadius: 8, borderWidth: 2, borderColor: colors.primary },
   filledDot: { backgroundColor: colors.primary },
   error: { minHeight: 20, textAlign: 'center' },
+  wideRow: { flexDirection: 'row', gap: spacing.sm },
+  digits: { flex: 3 },
+  action: { flex: 1 },
   key: {
     height: 52,
     alignItems: 'center',

@@ -33,9 +33,10 @@ export function ImportButton(): ReactElement {
     close();
     if (!document) return;
     const { id, name } = document.project;
+    // A toast would cover the start of the review.
+    if (acceptance.getReview(document)) return acceptance.promptedProjectId.set(id);
     const text = t(replaced ? 'projectFiles.replaced' : 'projectFiles.imported', { name });
     feedback.showToast(text, 'success');
-    acceptance.promptedProjectId.set(id);
   }
 
   async function pickFile(): Promise<void> {

@@ -12,7 +12,8 @@ export function useDownloadProject(): (summary: Schemas['ProjectSummary']) => Pr
       return sync.getStatus(id) === 'NotLinked' ? sync.startBackup(id) : sync.syncAll();
     }
     if (!(await sync.downloadProject(id))) return sync.syncAll();
-    feedback.showToast(t('sync.server.downloaded', { name }), 'success');
-    acceptance.promptedProjectId.set(id);
+    // A toast would cover the start of the review.
+    if (acceptance.pendingReviews.get().has(id)) acceptance.promptedProjectId.set(id);
+    else feedback.showToast(t('sync.server.downloaded', { name }), 'success');
   };
 }

@@ -2,7 +2,7 @@
 // revision on the server is announced here too, where it takes no room from the panel.
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { TONE_COLORS } from '../../../components/tone';
 import { Touchable } from '../../../components/Touchable';
@@ -15,13 +15,24 @@ import { ConnectionsSheet } from './ConnectionsSheet';
 import { summarizeConnections } from './summarizeConnections';
 import { useRetryClock } from './useRetryClock';
 
+/** By the width of the window, in points at a font scale of 1. */
+function getMaxNameLength(width: number): number {
+  if (width < 360) return 8;
+  return width < 600 ? 12 : 36;
+}
+
 export function ConnectionBanner({ session }: { session: RuntimeSession }): ReactElement {
   const { t } = useTranslation();
   const formatMessage = useFormatMessage();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const connections = useObservable(session.connections);
+  const { width, fontScale } = useWindowDimensions();
   const nowMs = useRetryClock(connections);
-  const { tone, message, otherProblemCount } = summarizeConnections(connections, nowMs);
+  const { tone, message, otherProblemCount } = summarizeConnections(
+    connections,
+    nowMs,
+    getMaxNameLength(width / fontScale),
+  );
   const hasUpdate = useSync((sync) => sync.getStatus(session.projectId) === 'UpdateAvailable');
   const status = formatMessage(message);
   const detail =

@@ -62,6 +62,9 @@ export function OrphanedReleaseSheet(): ReactElement | null {
         </Row>
       }
     >
+      {failure?.releaseId === release.id && (
+        <Notice tone="danger" icon="error" text={formatMessage(failure.reason)} />
+      )}
       <Card>
         <ListRow
           icon="smart-button"
@@ -74,9 +77,6 @@ export function OrphanedReleaseSheet(): ReactElement | null {
         />
       </Card>
       <AppText color="secondaryText">{t('run.release.orphanText')}</AppText>
-      {failure?.releaseId === release.id && (
-        <Notice tone="danger" icon="error" text={formatMessage(failure.reason)} />
-      )}
     </Sheet>
   );
 }

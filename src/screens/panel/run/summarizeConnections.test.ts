@@ -28,6 +28,6 @@ test.each<[string, Partial<SessionConnection>[]]>([
   ['North pump hous…: retry in 1 s', [{ ...failed, name: 'North pump house PLC', retryAtMs: 0 }]],
 ])('the banner reads "%s"', (expectedText, overrides) => {
   const connections = overrides.map((fields) => ({ ...connected, ...fields }));
-  const { message } = summarizeConnections(connections, 1000);
+  const { message } = summarizeConnections(connections, 1000, 16);
   expect(formatMessage(createI18n(), message)).toBe(expectedText);
 });

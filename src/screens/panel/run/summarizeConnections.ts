@@ -4,8 +4,6 @@ import type { Message } from '../../../domain/message';
 import type { ConnectionState, SessionConnection } from '../../../runtime/connectionStatus';
 
 const STATES_BY_SEVERITY: readonly ConnectionState[] = ['Error', 'Disconnected', 'Connecting'];
-/** A longer name would push the state out of the banner. */
-const MAX_NAME_LENGTH = 16;
 
 export interface ConnectionSummary {
   tone: Tone;
@@ -24,15 +22,14 @@ export function calculateRetrySeconds(retryAtMs: number, nowMs: number): number 
   return Math.max(1, Math.ceil((retryAtMs - nowMs) / 1000));
 }
 
-function shortenName(name: string): string {
+function shortenName(name: string, maxLength: number): string {
   const characters = [...name];
-  if (characters.length <= MAX_NAME_LENGTH) return name;
-  return `${characters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`;
+  if (characters.length <= maxLength) return name;
+  return `${characters.slice(0, maxLength - 1).join('')}…`;
 }
 
 function describeProblem(connection: SessionConnection, nowMs: number): Message {
-  const { state, reason, retryAtMs } = connection;
-  const name = shortenName(connection.name);
+  const { name, state, reason, retryAtMs } = connection;
   if (state === 'Connecting') return { key: 'run.banner.connecting', params: { name } };
   if (state === 'Disconnected') {
     return reason
@@ -49,14 +46,20 @@ function describeConnected(first: SessionConnection, all: readonly SessionConnec
     return { key: 'run.banner.connectedSimulated' };
   }
   return all.length === 1
-    ? { key: 'run.banner.connected', params: { name: shortenName(first.name) } }
+    ? { key: 'run.banner.connected', params: { name: first.name } }
     : { key: 'run.banner.connectedDevices', params: { count: all.length } };
 }
 
+/** A name longer than maxNameLength would push the state out of the banner. */
 export function summarizeConnections(
-  connections: readonly SessionConnection[],
+  sessionConnections: readonly SessionConnection[],
   nowMs: number,
+  maxNameLength: number,
 ): ConnectionSummary {
+  const connections = sessionConnections.map((connection) => ({
+    ...connection,
+    name: shortenName(connection.name, maxNameLength),
+  }));
   const [worst, ...otherProblems] = STATES_BY_SEVERITY.flatMap((state) =>
     connections.filter((connection) => connection.state === state),
   );
