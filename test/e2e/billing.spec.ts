@@ -27,7 +27,7 @@ test('a purchase saves the S7 connection that was typed before it', async ({ app
   await app.tap('Save');
   await expect(app.findText(/connections need Pro/)).toBeVisible();
 
-  await app.tap('Get Pro for $39.99');
+  await app.tap('Get Pro for $39.99 a year');
 
   await app.tap('Connections', 'tab');
   await expect(app.findText('S7 · 127.0.0.1:102')).toBeVisible();
@@ -38,7 +38,7 @@ test('a cancelled purchase says so and creates nothing', async ({ app }) => {
   await app.tap('More actions for Rig 1');
   await app.tap('Duplicate');
 
-  await app.tap('Get Pro for $39.99');
+  await app.tap('Get Pro for $39.99 a year');
 
   await expect(app.findText('Purchase cancelled')).toBeVisible();
   await app.tap('Close');
@@ -48,7 +48,7 @@ test('a cancelled purchase says so and creates nothing', async ({ app }) => {
 test('a pending purchase turns Pro on when the store confirms it', async ({ app }) => {
   await app.open({ store: { behavior: 'pending' } });
   await openPlan(app);
-  await app.tap('Get Pro for $39.99');
+  await app.tap('Get Pro for $39.99 a year');
   await expect(app.findText('waiting for approval')).toBeVisible();
 
   await app.updateStore({ account: 'Pro' });
@@ -74,7 +74,7 @@ test('offline, Upgrade says so and loads the prices on a retry', async ({ app })
   await app.updateStore({ behavior: 'succeed' });
   await app.tap('Try again');
 
-  await expect(app.find('button', 'Get Pro for $39.99')).toBeVisible();
+  await expect(app.find('button', 'Get Pro for $39.99 a year')).toBeVisible();
 });
 
 test('Pro outlives a restart without the store', async ({ app }) => {

@@ -33,7 +33,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              option.label.includes(' ') && styles.wrappable,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="label"
@@ -65,6 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 8,
     justifyContent: 'center',
   },
+  // A label of several words wraps before a single word is broken.
+  wrappable: { flexShrink: 1000 },
   selected: { backgroundColor: colors.surface, boxShadow: '0 1px 3px rgba(15, 23, 42, 0.15)' },
   label: { fontSize: 13, textAlign: 'center' },
 }));

@@ -26,7 +26,11 @@ export const billing: Catalog['billing'] = {
   periods: { month: 'Monatlich', year: 'Jährlich', lifetime: 'Einmalkauf' },
   terms:
     'Ein Abo verlängert sich, bis Sie es in Ihrem Store-Konto kündigen. Endet Pro, können Sie alles Erstellte weiterhin öffnen, bearbeiten und starten.',
-  buy: 'Pro für {{price}} kaufen',
+  buy: {
+    month: 'Pro für {{price}} im Monat',
+    year: 'Pro für {{price}} im Jahr',
+    lifetime: 'Pro für {{price}} kaufen',
+  },
   restore: 'Kauf wiederherstellen',
   active: 'Pro ist aktiv',
   activeUntil: 'Es verlängert sich oder endet am {{date}}. Verwalten Sie es in Ihrem Store-Konto.',

@@ -22,7 +22,11 @@ export const billing = {
   periods: { month: 'Monthly', year: 'Yearly', lifetime: 'Once, for good' },
   terms:
     'A subscription renews until you cancel it in your store account. If Pro ends, everything you made still opens, edits and runs.',
-  buy: 'Get Pro for {{price}}',
+  buy: {
+    month: 'Get Pro for {{price}} a month',
+    year: 'Get Pro for {{price}} a year',
+    lifetime: 'Get Pro for {{price}}',
+  },
   restore: 'Restore purchase',
   active: 'Pro is active',
   activeUntil: 'It renews or ends on {{date}}. Manage it in your store account.',

@@ -26,7 +26,11 @@ export const billing: Catalog['billing'] = {
   periods: { month: 'Mensual', year: 'Anual', lifetime: 'Pago único' },
   terms:
     'La suscripción se renueva hasta que la cancele en su cuenta de la tienda. Si Pro termina, podrá seguir abriendo, editando y ejecutando todo lo que haya creado.',
-  buy: 'Obtener Pro por {{price}}',
+  buy: {
+    month: 'Pro por {{price}} al mes',
+    year: 'Pro por {{price}} al año',
+    lifetime: 'Obtener Pro por {{price}}',
+  },
   restore: 'Restaurar compra',
   active: 'Pro está activo',
   activeUntil: 'Se renueva o termina el {{date}}. Gestiónelo en su cuenta de la tienda.',

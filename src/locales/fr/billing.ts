@@ -26,7 +26,11 @@ export const billing: Catalog['billing'] = {
   periods: { month: 'Mensuel', year: 'Annuel', lifetime: 'Achat unique' },
   terms:
     'Un abonnement se renouvelle jusqu’à sa résiliation dans votre compte de la boutique. Si Pro prend fin, vous pouvez toujours ouvrir, modifier et lancer tout ce que vous avez créé.',
-  buy: 'Obtenir Pro pour {{price}}',
+  buy: {
+    month: 'Pro pour {{price}} par mois',
+    year: 'Pro pour {{price}} par an',
+    lifetime: 'Obtenir Pro pour {{price}}',
+  },
   restore: 'Restaurer l’achat',
   active: 'Pro est actif',
   activeUntil:

@@ -42,13 +42,14 @@ export function ExampleCard({ document, description, width }: ExampleCardProps):
             label={t('projects.copyToMine')}
             accessibilityLabel={t('projects.copyNamedToMine', { name })}
             onPress={() => copyExample(document)}
-            style={styles.copy}
+            style={styles.action}
           />
           <Button
             icon="play-arrow"
             label={t('actions.run')}
             accessibilityLabel={t('projects.runNamed', { name })}
             onPress={() => navigation.navigate('Panel', { projectId, mode: 'run' })}
+            style={styles.action}
           />
         </View>
       </View>
@@ -58,6 +59,6 @@ export function ExampleCard({ document, description, width }: ExampleCardProps):
 
 const styles = StyleSheet.create({
   body: { padding: 14, gap: spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
-  copy: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  action: { flexGrow: 1 },
 });

@@ -32,9 +32,8 @@ export function TierComparison(): ReactElement {
       <View style={styles.cell}>
         {allowance === true && <Icon name="check" color="successText" />}
         {allowance === false && <Icon name="remove" color="secondaryText" />}
-        {typeof allowance === 'number' && (
-          <AppText variant="label">{describeAllowance(allowance)}</AppText>
-        )}
+        {allowance === Infinity && <Icon name="all-inclusive" color="successText" />}
+        {Number.isFinite(allowance) && <AppText variant="rowTitle">{allowance}</AppText>}
       </View>
     );
   }

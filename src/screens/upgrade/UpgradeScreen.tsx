@@ -71,7 +71,7 @@ export function UpgradeScreen({ limit, close }: UpgradePrompt): ReactElement {
       {outcome && <Notice {...outcome} />}
       {product && (
         <Button
-          label={t('billing.buy', { price: product.price })}
+          label={t(`billing.buy.${product.period}`, { price: product.price })}
           isBusy={busyAction === 'buy'}
           isDisabled={busyAction === 'restore'}
           onPress={() => callStore('buy', () => entitlements.purchase(product.id))}

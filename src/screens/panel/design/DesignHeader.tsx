@@ -22,7 +22,8 @@ export function DesignHeader({ designer, onBack, onRun }: DesignHeaderProps): Re
   const { editor, ui, panel, document } = designer;
   const { t } = useTranslation();
   const { undoSteps, redoSteps } = useObservable(editor.history);
-  const isNarrow = useWindowDimensions().width < MIN_LABELLED_RUN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_LABELLED_RUN_WIDTH;
   const saveState = useSaveState(document.project.id);
 
   function runPanel(): void {

@@ -53,7 +53,13 @@ export function ToolButton(props: ToolButtonProps): ReactElement {
         )}
       </View>
       {!isLabelHidden && (
-        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.label}>
+        <AppText
+          variant="label"
+          numberOfLines={variant !== 'toolbar' && label.includes(' ') ? 2 : 1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </AppText>
       )}

@@ -13,7 +13,7 @@ export function PalettePane({ designer }: DesignerProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.pane, { width: WIDTH + left, paddingLeft: left }]}>
-      <Palette designer={designer} columnCount={2} />
+      <Palette designer={designer} columnCount={3} />
     </View>
   );
 }
