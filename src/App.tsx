@@ -11,6 +11,7 @@ import { FailureScreen } from './components/FailureScreen';
 import { AppServicesContext } from './hooks/useAppServices';
 import { useAsyncResult } from './hooks/useAsyncResult';
 import { createI18n } from './locales/createI18n';
+import { selectLanguage } from './locales/languages';
 import { AppNavigation } from './navigation/AppNavigation';
 import type { AppDependencies } from './services/appDependencies';
 import { createAppServices } from './services/createAppServices';
@@ -19,7 +20,9 @@ import { loadFonts } from './theme/loadFonts';
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement {
-  const [translations] = useState(createI18n);
+  const [translations] = useState(() =>
+    createI18n(selectLanguage(dependencies.getPreferredLanguages())),
+  );
   const start = useAsyncResult(
     useCallback(async () => {
       const [services] = await Promise.all([

@@ -54,7 +54,7 @@ export const widgets: Catalog['widgets'] = {
     buttonMode: 'Modus',
     caption: 'Beschriftung',
     cornerRadius: 'Eckenradius',
-    decimals: 'Dezimalstellen',
+    decimals: 'Dezimalen',
     description: 'Beschreibung für Screenreader',
     fillColor: 'Farbe',
     fit: 'Einpassen',
