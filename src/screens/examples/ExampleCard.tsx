@@ -10,9 +10,10 @@ import { Card } from '../../components/Card';
 import { findStartPanel } from '../../domain/documentQueries';
 import type { ProjectDocument } from '../../domain/projectDocument';
 import { useCopyExample } from '../../hooks/useCopyExample';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme/tokens';
 
-const THUMBNAIL_HEIGHT = 222;
+const THUMBNAIL_HEIGHTS = { regular: 222, short: 80 };
 
 interface ExampleCardProps {
   document: ProjectDocument;
@@ -25,12 +26,11 @@ export function ExampleCard({ document, description, width }: ExampleCardProps):
   const navigation = useNavigation();
   const copyExample = useCopyExample();
   const { id: projectId, name } = document.project;
+  const height = THUMBNAIL_HEIGHTS[useIsShortWindow() ? 'short' : 'regular'];
   const panel = findStartPanel(document);
   return (
     <Card>
-      {panel && (
-        <PanelThumbnail document={document} panel={panel} width={width} height={THUMBNAIL_HEIGHT} />
-      )}
+      {panel && <PanelThumbnail document={document} panel={panel} width={width} height={height} />}
       <View style={styles.body}>
         <AppText role="heading" variant="rowTitle">
           {name}

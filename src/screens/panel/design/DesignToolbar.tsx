@@ -137,7 +137,7 @@ const useStyles = createThemedStyles((colors) => ({
   railSlot: {
     flex: 1,
     maxHeight: 72,
-    minWidth: 72,
+    width: 80,
     paddingHorizontal: spacing.xs,
     paddingVertical: 2,
   },

@@ -4,7 +4,7 @@ import { buildConnection, buildTag } from '../../../../test/documentBuilders';
 import { createI18n } from '../../../locales/createI18n';
 import { useTagDraft } from './useTagDraft';
 
-const tag = buildTag();
+const tag = buildTag({ dataType: 'Float32' });
 const connection = buildConnection({ tags: [tag] });
 const i18n = createI18n();
 
@@ -26,4 +26,11 @@ test('an address that implies a data type sets it', () => {
   const { result } = renderDraft();
   act(() => result.current.update({ address: 'coil:1' }));
   expect(result.current.values.dataType).toBe('Bool');
+});
+
+test('an address that allows the stored data type again restores it', () => {
+  const { result } = renderDraft();
+  act(() => result.current.update({ address: 'coil:1' }));
+  act(() => result.current.update({ address: 'hr:1' }));
+  expect(result.current.values.dataType).toBe('Float32');
 });

@@ -24,12 +24,20 @@ export interface TagDraft {
 }
 
 /** changes, with the changes of other fields that they imply. */
-function completeChanges(tag: Tag, changes: Partial<Tag>, connection: Connection): Partial<Tag> {
+function completeChanges(
+  baseTag: Tag,
+  tag: Tag,
+  changes: Partial<Tag>,
+  connection: Connection,
+): Partial<Tag> {
   const completed = { ...changes };
   if (changes.address !== undefined) {
     const resolution = getProtocolDefinition(connection.protocol).resolveAddress(changes.address);
     if (resolution.isValid && !resolution.dataTypes.includes(tag.dataType)) {
-      completed.dataType = resolution.dataTypes[0] ?? tag.dataType;
+      const { dataTypes } = resolution;
+      completed.dataType = dataTypes.includes(baseTag.dataType)
+        ? baseTag.dataType
+        : (dataTypes[0] ?? tag.dataType);
     }
     // These were the device's facts about the old address.
     completed.namespaceUri = undefined;
@@ -66,7 +74,7 @@ export function useTagDraft(baseTag: Tag, connection: Connection): TagDraft {
     update: (changes) =>
       setState((current) => ({
         ...current,
-        changes: { ...current.changes, ...completeChanges(values, changes, connection) },
+        changes: { ...current.changes, ...completeChanges(baseTag, values, changes, connection) },
       })),
     getError(field) {
       const problem = problems[field];

@@ -6,6 +6,7 @@ import { Disclosure } from '../../../../components/Disclosure';
 import { listSharedFields, setProps } from '../../../../designer/propertyEdits';
 import { isNumericType } from '../../../../domain/dataType';
 import { indexTags } from '../../../../domain/documentQueries';
+import { useFormatMessage } from '../../../../hooks/useFormatMessage';
 import { getWidgetDefinition, type Widget } from '../../../../widgets/definitions';
 import type { BindingDefinition, PropertyField } from '../../../../widgets/widgetDefinition';
 import type { DesignerProps } from '../designer';
@@ -20,13 +21,20 @@ interface FieldsTabProps extends DesignerProps {
   group: PropertyField['group'];
 }
 
-/** Adjacent compact fields share a row of up to four, and adjacent colors a row of two. */
-function groupIntoRows(fields: readonly PropertyField[]): PropertyField[][] {
+/** A longer label wraps in a quarter of a phone's width. */
+const MAX_SHORT_LABEL_LENGTH = 9;
+
+/** Adjacent compact fields, or colors, share a row of two; compact ones with short labels, of four. */
+function groupIntoRows(
+  fields: readonly PropertyField[],
+  hasShortLabel: (field: PropertyField) => boolean,
+): PropertyField[][] {
   const rows: PropertyField[][] = [];
   for (const field of fields) {
     const row = rows.at(-1) ?? [];
+    const maxCompactCount = [...row, field].every(hasShortLabel) ? 4 : 2;
     const isJoined =
-      (field.isCompact && row[0]?.isCompact && row.length < 4) ||
+      (field.isCompact && row[0]?.isCompact && row.length < maxCompactCount) ||
       (field.kind === 'color' && row[0]?.kind === 'color' && row.length < 2);
     if (isJoined) row.push(field);
     else rows.push([field]);
@@ -36,6 +44,9 @@ function groupIntoRows(fields: readonly PropertyField[]): PropertyField[][] {
 
 export function FieldsTab({ designer, widgets, group }: FieldsTabProps): ReactElement {
   const { t } = useTranslation();
+  const formatMessage = useFormatMessage();
+  const hasShortLabel = ({ labelKey }: PropertyField): boolean =>
+    formatMessage({ key: labelKey }).length <= MAX_SHORT_LABEL_LENGTH;
   const edits = useFieldEdits(designer.editor, setProps);
   const { connections } = designer.document;
   const tags = useMemo(() => indexTags(connections), [connections]);
@@ -63,7 +74,7 @@ export function FieldsTab({ designer, widgets, group }: FieldsTabProps): ReactEl
   return (
     <>
       {mainBindings.map(renderBinding)}
-      {groupIntoRows(fields).map((row) => (
+      {groupIntoRows(fields, hasShortLabel).map((row) => (
         <FieldRow key={row[0]?.prop} errors={row.map(({ prop }) => edits.getError(prop))}>
           {row.map((field) => (
             <PropertyEditor
