@@ -75,9 +75,9 @@ export const alarms: Catalog['alarms'] = {
   storageFault:
     'Dieses Smartphone kann Alarme und Ereignisse nicht speichern, bei einem Neustart gingen sie verloren. Geben Sie Speicher frei.',
   log: {
-    title: 'Ereignisprotokoll',
+    title: 'Ereignisse',
     open: 'Filtern und exportieren',
-    search: 'Meldetexte und Variablen suchen',
+    search: 'Text oder Variable suchen',
     export: 'Als CSV exportieren',
     exporting: 'Datei wird erstellt…',
     nothingToExport: 'Es gibt keine Ereignisse zum Exportieren.',

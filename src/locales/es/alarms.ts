@@ -75,7 +75,7 @@ export const alarms: Catalog['alarms'] = {
   storageFault:
     'Este teléfono no puede guardar alarmas ni eventos, así que se perderían al reiniciar. Libere espacio.',
   log: {
-    title: 'Registro de eventos',
+    title: 'Eventos',
     open: 'Filtrar y exportar',
     search: 'Buscar mensajes y variables',
     export: 'Exportar como CSV',

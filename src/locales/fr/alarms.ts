@@ -76,9 +76,9 @@ export const alarms: Catalog['alarms'] = {
   storageFault:
     'Ce téléphone ne peut pas enregistrer les alarmes et les événements : un redémarrage les perdrait. Libérez de l’espace.',
   log: {
-    title: 'Journal des événements',
+    title: 'Journal',
     open: 'Filtrer et exporter',
-    search: 'Rechercher messages et variables',
+    search: 'Message ou variable',
     export: 'Exporter en CSV',
     exporting: 'Préparation du fichier…',
     nothingToExport: 'Il n’y a aucun événement à exporter.',

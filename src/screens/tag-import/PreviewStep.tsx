@@ -107,7 +107,7 @@ export function PreviewStep({
             />
             <View style={styles.searchRow}>
               <View style={styles.search}>
-                <SearchField label={t('tags.search')} value={query} onChange={setQuery} />
+                <SearchField label={t('actions.search')} value={query} onChange={setQuery} />
               </View>
               {section === 'new' && (
                 <Button

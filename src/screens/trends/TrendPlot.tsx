@@ -44,7 +44,7 @@ export function TrendPlot(props: TrendPlotProps): ReactElement {
   );
   const toY = scaleLinear(valueRange, [plotBottom, MARGIN.top]);
   const hasSamples = series.some(({ samples }) => samples.length > 0);
-  const valueTicks = hasSamples ? toY.ticks(Math.max(2, plotHeight / TICK_SPACING.y)) : [];
+  const valueTicks = hasSamples ? toY.ticks(Math.max(3, plotHeight / TICK_SPACING.y)) : [];
   const valueLabels = valueTicks.map((tick) => formatNumber(tick, undefined, decimalSeparator));
   const labelWidth = Math.max(0, ...valueLabels.map(measureText)) * FONT_SIZE;
   const axisWidth = Math.min(Math.max(MIN_AXIS_WIDTH, labelWidth + 16), size.w / 2);

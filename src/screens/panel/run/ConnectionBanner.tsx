@@ -35,10 +35,13 @@ export function ConnectionBanner({ session }: { session: RuntimeSession }): Reac
   );
   const hasUpdate = useSync((sync) => sync.getStatus(session.projectId) === 'UpdateAvailable');
   const status = formatMessage(message);
+  const isUpdateShown = hasUpdate && (tone === 'success' || tone === 'neutral');
+  // Three lines in all.
+  const detailLineCount = otherProblemCount > 0 ? 1 : 2;
   const detail =
     otherProblemCount > 0
       ? t('run.banner.moreProblems', { count: otherProblemCount })
-      : hasUpdate && t('sync.statuses.UpdateAvailable.label');
+      : isUpdateShown && t('sync.statuses.UpdateAvailable.label');
   return (
     <>
       <Touchable
@@ -51,14 +54,19 @@ export function ConnectionBanner({ session }: { session: RuntimeSession }): Reac
           <AppText
             variant="label"
             color="onTopBar"
-            numberOfLines={detail ? 2 : 3}
+            numberOfLines={detail ? 3 - detailLineCount : 3}
             maxFontSizeMultiplier={1.3}
             style={styles.status}
           >
             {status}
           </AppText>
           {detail && (
-            <AppText variant="caption" color="onTopBarSecondary" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color="onTopBarSecondary"
+              numberOfLines={detailLineCount}
+              maxFontSizeMultiplier={1.3}
+            >
               {detail}
             </AppText>
           )}

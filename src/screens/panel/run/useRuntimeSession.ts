@@ -1,9 +1,8 @@
 // The session of run mode. It lasts while run mode is on: across panels, and under a pushed screen.
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { createObservable } from '../../../domain/observable';
 import type { ProjectDocument } from '../../../domain/projectDocument';
 import { useAppServices } from '../../../hooks/useAppServices';
-import { useObservable } from '../../../hooks/useObservable';
 import type { RuntimeSession } from '../../../runtime/runtimeSession';
 
 /** Layout effects, so that no frame shows run mode with the sample values of design mode. */
@@ -32,5 +31,8 @@ export function useRuntimeSession(
   useLayoutEffect(() => currentSession.get()?.setDocument(document), [currentSession, document]);
   useLayoutEffect(() => currentSession.get()?.openPanel(panelId), [currentSession, panelId]);
 
-  return useObservable(currentSession);
+  // Null from the first render of design mode, which saves a second render of the whole screen.
+  return useSyncExternalStore(currentSession.subscribe, () =>
+    isRunning ? currentSession.get() : null,
+  );
 }
