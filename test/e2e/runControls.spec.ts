@@ -52,6 +52,22 @@ test('leaving the foreground releases a held button', async ({ app, canvas, serv
   await expect.poll(() => server.coils[MOTOR_COIL]).toBe(false);
 });
 
+test('the notice of an unconfirmed release hides no part of the panel', async ({
+  app,
+  canvas,
+  page,
+  server,
+}) => {
+  const button = buildButton('momentary');
+  await runProject(app, buildModbusProject(server.port, [button]));
+  await canvas.press(await canvas.locate(button));
+  await expect.poll(() => server.coils[MOTOR_COIL]).toBe(true);
+  await server.close();
+  await canvas.lift();
+  await expect(app.findText('Release not confirmed')).toBeVisible();
+  await expect(page.getByTestId('panel-frame')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('a pan that starts on a button moves the panel and writes nothing', async ({
   app,
   canvas,

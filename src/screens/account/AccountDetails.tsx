@@ -56,6 +56,7 @@ export function AccountDetails({ session }: { session: AccountSession }): ReactE
 
       {openSheet === 'password' && (
         <Sheet
+          isForm
           title={t('account.changePassword.title')}
           subtitle={t('account.changePassword.text')}
           onClose={closeSheet}

@@ -134,7 +134,7 @@ export function MembersSection({ projectId, session }: MembersSectionProps): Rea
         <FloatingButton label={t('sync.members.invite')} onPress={() => setIsInviting(true)} />
       )}
       {isInviting && (
-        <Sheet title={t('sync.members.invite')} onClose={() => setIsInviting(false)}>
+        <Sheet isForm title={t('sync.members.invite')} onClose={() => setIsInviting(false)}>
           <InviteForm onSubmit={inviteMember} />
         </Sheet>
       )}
