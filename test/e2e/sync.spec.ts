@@ -134,7 +134,7 @@ test('an account changes and resets its password, revokes a device and is delete
 
   await signIn(app, email, 'third password');
   await app.tap(/^Sign out ./);
-  await app.tap('Sign out');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
   await expect(otherApp.findText(/^The server signed this device out/)).toBeVisible();
 
   await app.tap('Delete account');
