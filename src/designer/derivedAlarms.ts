@@ -29,6 +29,7 @@ export function createThresholdAlarm(
   return {
     id,
     ...getThresholdCondition(threshold, tagId),
+    isLimitIncluded: true,
     message: message.slice(0, MAX_ALARM_MESSAGE_LENGTH).trim(),
     priority: isRedColor(threshold.color) ? 'high' : 'medium',
     deadband: 0,

@@ -12,6 +12,8 @@ export const alarmSchema = z.object({
   condition: z.enum(['above', 'below', 'equal', 'on', 'off']),
   /** In displayed units. Unused by the conditions on and off. */
   limit: numberSchema.default(0),
+  /** Above and below then also hold at the limit itself, as a widget's threshold does. */
+  isLimitIncluded: z.boolean().optional(),
   message: z
     .string(createRuleError('validation.alarmMessage'))
     .trim()

@@ -16,6 +16,8 @@ export const alarms: Catalog['alarms'] = {
   priorities: { low: 'Niedrig', medium: 'Mittel', high: 'Hoch' },
   conditions: { above: 'Über', below: 'Unter', equal: 'Gleich', on: 'Ein', off: 'Aus' },
   rules: {
+    aboveOrAt: '{{tag}} ≥ {{limit}}',
+    belowOrAt: '{{tag}} ≤ {{limit}}',
     above: '{{tag}} über {{limit}}',
     below: '{{tag}} unter {{limit}}',
     equal: '{{tag}} gleich {{limit}}',
@@ -29,6 +31,7 @@ export const alarms: Catalog['alarms'] = {
     tagRequired: 'Wählen Sie die zu überwachende Variable',
     condition: 'Bedingung',
     limit: 'Grenzwert',
+    limitIncluded: 'Auch genau am Grenzwert',
     message: 'Meldetext',
     messageHelp: 'Was der Bediener liest, z. B. „Lager ist heiß“.',
     priority: 'Priorität',

@@ -14,6 +14,8 @@ export const alarms = {
   priorities: { low: 'Low', medium: 'Medium', high: 'High' },
   conditions: { above: 'Above', below: 'Below', equal: 'Equal', on: 'On', off: 'Off' },
   rules: {
+    aboveOrAt: '{{tag}} ≥ {{limit}}',
+    belowOrAt: '{{tag}} ≤ {{limit}}',
     above: '{{tag}} above {{limit}}',
     below: '{{tag}} below {{limit}}',
     equal: '{{tag}} equals {{limit}}',
@@ -27,6 +29,7 @@ export const alarms = {
     tagRequired: 'Choose the tag to watch',
     condition: 'Condition',
     limit: 'Limit',
+    limitIncluded: 'Also at the limit itself',
     message: 'Message',
     messageHelp: 'What the operator reads, such as “Bearing is hot”.',
     priority: 'Priority',

@@ -16,6 +16,8 @@ export const alarms: Catalog['alarms'] = {
   priorities: { low: 'Baja', medium: 'Media', high: 'Alta' },
   conditions: { above: 'Mayor', below: 'Menor', equal: 'Igual', on: 'On', off: 'Off' },
   rules: {
+    aboveOrAt: '{{tag}} ≥ {{limit}}',
+    belowOrAt: '{{tag}} ≤ {{limit}}',
     above: '{{tag}} mayor que {{limit}}',
     below: '{{tag}} menor que {{limit}}',
     equal: '{{tag}} igual a {{limit}}',
@@ -29,6 +31,7 @@ export const alarms: Catalog['alarms'] = {
     tagRequired: 'Elija la variable que se vigila',
     condition: 'Condición',
     limit: 'Límite',
+    limitIncluded: 'También justo en el límite',
     message: 'Mensaje',
     messageHelp: 'Lo que lee el operador, como «Cojinete caliente».',
     priority: 'Prioridad',

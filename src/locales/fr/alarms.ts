@@ -16,6 +16,8 @@ export const alarms: Catalog['alarms'] = {
   priorities: { low: 'Basse', medium: 'Moyenne', high: 'Haute' },
   conditions: { above: 'Supérieur', below: 'Inférieur', equal: 'Égal', on: 'On', off: 'Off' },
   rules: {
+    aboveOrAt: '{{tag}} ≥ {{limit}}',
+    belowOrAt: '{{tag}} ≤ {{limit}}',
     above: '{{tag}} au-dessus de {{limit}}',
     below: '{{tag}} en dessous de {{limit}}',
     equal: '{{tag}} égale à {{limit}}',
@@ -29,6 +31,7 @@ export const alarms: Catalog['alarms'] = {
     tagRequired: 'Choisissez la variable à surveiller',
     condition: 'Condition',
     limit: 'Limite',
+    limitIncluded: 'Aussi à la limite exacte',
     message: 'Message',
     messageHelp: 'Ce que lit l’opérateur, par exemple « Palier chaud ».',
     priority: 'Priorité',

@@ -51,3 +51,8 @@ test.each([
 ])('%s 0.3 with deadband 0.1, at %p, active %s: %s', (condition, value, isActive, expected) => {
   expect(isConditionMet({ condition, limit: 0.3, deadband: 0.1 }, value, isActive)).toBe(expected);
 });
+
+test.each(['above', 'below'])('%s with isLimitIncluded is met at the limit itself', (condition) => {
+  const alarm = { condition, limit: 1, deadband: 0, isLimitIncluded: true };
+  expect(isConditionMet(alarm, 1, false)).toBe(true);
+});

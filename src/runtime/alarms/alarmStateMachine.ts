@@ -47,11 +47,12 @@ export function isConditionMet(alarm: Alarm, value: boolean | number, isActive: 
   const deadband = isActive ? alarm.deadband : 0;
   const lowerLimit = deadband === 0 ? limit : removeBinaryNoise(limit - deadband);
   const upperLimit = deadband === 0 ? limit : removeBinaryNoise(limit + deadband);
+  const isAtIncludedLimit = alarm.isLimitIncluded === true && number === limit;
   switch (condition) {
     case 'above':
-      return number > lowerLimit;
+      return number > lowerLimit || isAtIncludedLimit;
     case 'below':
-      return number < upperLimit;
+      return number < upperLimit || isAtIncludedLimit;
     case 'equal':
       return number >= lowerLimit && number <= upperLimit;
     case 'on':

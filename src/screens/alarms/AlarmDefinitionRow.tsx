@@ -20,8 +20,11 @@ export function AlarmDefinitionRow({ alarm, tag, onPress }: AlarmDefinitionRowPr
   const { t, decimalSeparator } = useTextFormatter();
   const formatAmount = (value: number): string => formatNumber(value, undefined, decimalSeparator);
   const limit = `${formatAmount(alarm.limit)} ${tag?.unit ?? ''}`.trim();
+  const { condition, isLimitIncluded } = alarm;
+  const isInclusive = isLimitIncluded && (condition === 'above' || condition === 'below');
+  const rule = isInclusive ? (`${condition}OrAt` as const) : condition;
   const details = [
-    t(`alarms.rules.${alarm.condition}`, { tag: tag?.name ?? '?', limit }),
+    t(`alarms.rules.${rule}`, { tag: tag?.name ?? '?', limit }),
     alarm.onDelaySeconds > 0 &&
       t('alarms.rules.delay', { seconds: formatAmount(alarm.onDelaySeconds) }),
   ];

@@ -8,6 +8,7 @@ import { FormNumberField } from '../../components/fields/FormNumberField';
 import { FormTextField } from '../../components/fields/FormTextField';
 import { PickerField } from '../../components/fields/PickerField';
 import { SegmentedField } from '../../components/fields/SegmentedField';
+import { SwitchField } from '../../components/fields/SwitchField';
 import { useFormField } from '../../components/fields/useFormField';
 import { alarmSchema, type Alarm } from '../../domain/alarm';
 import { indexTags } from '../../domain/documentQueries';
@@ -30,6 +31,7 @@ export function AlarmFields({ document }: { document: ProjectDocument }): ReactE
   const form = useFormContext<Alarm>();
   const tagId = useFormField<string>('tagId');
   const condition = useFormField<Alarm['condition']>('condition');
+  const limitIncluded = useFormField<boolean | undefined>('isLimitIncluded');
   const priority = useFormField<Alarm['priority']>('priority');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const preview = useTagPreview(document.project.id, useIsFocused());
@@ -77,6 +79,13 @@ export function AlarmFields({ document }: { document: ProjectDocument }): ReactE
       />
       {hasLimit(condition.value) && (
         <FormNumberField name="limit" label={t('alarms.form.limit')} suffix={entry?.tag.unit} />
+      )}
+      {(condition.value === 'above' || condition.value === 'below') && (
+        <SwitchField
+          label={t('alarms.form.limitIncluded')}
+          value={limitIncluded.value ?? false}
+          onChange={limitIncluded.onChange}
+        />
       )}
       <FormTextField
         name="message"
