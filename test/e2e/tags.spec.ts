@@ -1,6 +1,6 @@
 // The Tag Browser and the tag editor, against the demo Modbus server.
 import { buildLinkedDocument } from '../buildLinkedDocument';
-import { buildTag } from '../documentBuilders';
+import { buildConnection, buildDocument, buildTag } from '../documentBuilders';
 import type { AppPage } from '../preview/AppPage';
 import { expect, test } from '../preview/modbusPanel';
 
@@ -39,6 +39,25 @@ test('a scale factor and a no-data value change the live preview', async ({ app,
   await app.tap('Use -32768');
   server.holdingRegisters[2] = 0x8000;
   await expect(app.findText('The device has no value')).toBeVisible();
+});
+
+test('a missing factor tag is added on top of the form that needs it', async ({ app, server }) => {
+  const tags = [buildTag({ name: 'Power' })];
+  const connections = [buildConnection({ port: server.port, tags })];
+  await app.open({ projects: [buildDocument({ connections })] });
+  await app.openProject('Test rig');
+  await app.tap('Tags', 'tab');
+  await app.tap(/^Power/);
+  await app.tap('Advanced');
+  await app.tap(/^Scale factor tag,/);
+
+  await app.tap('Add tag');
+  await app.fill('Name', 'Power_SF');
+  await app.fill('Address', '40002');
+  await app.tap('Save');
+
+  await app.select('Scale factor tag', /^Power_SF/);
+  await expect(app.find('textbox', 'Name')).toHaveValue('Power');
 });
 
 test('a taken name is refused and stays typed', async ({ app, server }) => {

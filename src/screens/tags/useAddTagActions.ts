@@ -1,5 +1,5 @@
 // The ways to add a tag to one connection.
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '../../components/MenuSheet';
 import { MAX_TAGS_PER_CONNECTION, type Connection } from '../../domain/connection';
@@ -14,7 +14,8 @@ export function useAddTagActions(projectId: string, connection: Connection): Men
 
   function open(routeName: 'TagForm' | 'BrowseTags'): void {
     if (connection.tags.length < MAX_TAGS_PER_CONNECTION) {
-      navigation.navigate(routeName, { projectId, connectionId: connection.id });
+      // Pushed, because navigating from one tag's form to another's would reuse the open form.
+      navigation.dispatch(StackActions.push(routeName, { projectId, connectionId: connection.id }));
     } else {
       feedback.showToast(t('tags.limitReached', { limit: MAX_TAGS_PER_CONNECTION }), 'warning');
     }
