@@ -9,7 +9,9 @@ import { createS7Connection } from '../servers/s7Fixture';
 import { createRecordingTransport, decodeRequests } from './tshark';
 
 const HOST = '127.0.0.1';
-let server, driver, segments, areas;
+// One for the whole file: all instances share static handles, and collecting one aborts the others.
+const server = new S7Server();
+let driver, segments, areas;
 
 /** snap7 cannot report a port that the system chose for it. */
 async function findFreePort() {
@@ -21,7 +23,6 @@ async function findFreePort() {
 }
 
 async function connect(pduSize) {
-  server = new S7Server();
   const port = await findFreePort();
   server.SetParam(server.LocalPort, port);
   server.SetParam(server.PDURequest, pduSize);
@@ -52,6 +53,7 @@ function changeMemory(areaName, change) {
 async function disconnect() {
   await driver.close();
   server.Stop();
+  for (const area of Object.values(areas)) server.UnregisterArea(...area);
 }
 
 describe.each([240, 960])('at PDU %i', (pduSize) => {
