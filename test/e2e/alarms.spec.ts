@@ -318,6 +318,7 @@ test.describe('operator lock', () => {
   test('view-only and simulation need the PIN, and the lock stays on', async ({ app }) => {
     await app.tap('Menu');
     await app.tap('View only', 'switch');
+    await expect(app.find('dialog', 'Enter the PIN')).toBeVisible();
     await closeSheet(app);
     await expect(app.find('switch', 'View only')).not.toBeChecked();
     await app.tap('View only', 'switch');

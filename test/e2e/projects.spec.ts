@@ -13,6 +13,7 @@ test('a project is renamed, duplicated and deleted', async ({ app }) => {
   await app.tap('Save');
   await app.tap('More actions for Kiln');
   await app.tap('Duplicate');
+  await expect(app.find('button', 'Open Kiln copy')).toBeVisible();
 
   await app.tap('More actions for Kiln');
   await app.tap('Delete');
