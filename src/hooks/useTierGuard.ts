@@ -5,8 +5,12 @@ import { useObservable } from './useObservable';
 
 /** Opens Upgrade above everything, sheets included, if it must. True means go ahead. */
 export function useTierGuard(): (request: TierRequest) => Promise<boolean> {
-  const { entitlements } = useAppServices();
-  return (request) => entitlements.requestAccess(request);
+  const { entitlements, feedback } = useAppServices();
+  return (request) =>
+    entitlements.requestAccess(request).catch((error: unknown) => {
+      feedback.showError(error);
+      return false;
+    });
 }
 
 export function useTier(): Tier {

@@ -86,7 +86,6 @@ export async function createAppServices(
   await database.migrate(PROJECT_MIGRATIONS);
   const deviceState = createDeviceState(database);
   const projects = new ProjectsStore(new ProjectRepository(database), clock);
-  projects.loaded.catch(feedback.showError);
 
   const examples = createObservable<readonly Example[]>([]);
   function applyLanguage(): void {
@@ -157,9 +156,7 @@ export async function createAppServices(
     secrets,
     transport,
   });
-  watchDeletedConnections(projects, security.credentials, feedback.showError).catch(
-    feedback.showError,
-  );
+  watchDeletedConnections(projects, security.credentials, feedback.showError).catch(console.warn);
 
   const runtime = createGuardedRuntime(sharing.acceptance, {
     clock,

@@ -18,7 +18,20 @@ test('a saved project loads equal, whatever its texts hold', async () => {
   const { repository } = await createRepository();
   const renamed = renameProject(document, `'); DROP TABLE projects; -- \u0000 ⚙️`);
   await repository.save(renamed, document);
-  expect(await repository.load('project')).toEqual({ document: renamed, localRevision: 2 });
+  expect(await repository.load(['project'])).toEqual([{ document: renamed, localRevision: 2 }]);
+});
+
+test('projects that load together keep their own parts, even with equal ids', async () => {
+  const { repository } = await createRepository();
+  const other = upsertPanel(
+    { ...document, project: { ...document.project, id: 'other' } },
+    { ...document.panels[0], name: 'Other' },
+  );
+  await repository.save(other);
+  const storedProjects = await repository.load(['project', 'other']);
+  expect(new Set(storedProjects.map((stored) => stored.document))).toEqual(
+    new Set([document, other]),
+  );
 });
 
 test('a save writes the project row and the changed panel only', async () => {
@@ -44,9 +57,11 @@ test.each([
 ])('after %s, the project is listed by name with its reason', async (sql, key) => {
   const { database, repository } = await createRepository();
   await database.run(sql);
-  expect(await repository.load('project')).toEqual({
-    unreadable: { id: 'project', name: 'Test rig', reason: { key } },
-  });
+  expect(await repository.load(['project'])).toEqual([
+    {
+      unreadable: { id: 'project', name: 'Test rig', reason: { key } },
+    },
+  ]);
 });
 
 test("deleting a project deletes its device state, and no one else's", async () => {

@@ -21,6 +21,19 @@ interface Part {
   value: unknown;
 }
 
+interface ProjectRow {
+  id: string;
+  local_revision: number;
+  json: string;
+}
+
+interface PartRow {
+  project_id: string;
+  kind: string;
+  id: string;
+  json: string;
+}
+
 const idListSchema = z.array(z.string()).optional().catch(undefined);
 
 // Lenient, so that migrateProjectDocument is the one to say what is wrong.
@@ -56,37 +69,23 @@ export class ProjectRepository {
     return rows.map((row) => row.id);
   }
 
-  async load(id: string): Promise<StoredProject> {
-    const [row] = await this.database.query<{ local_revision: number; json: string }>(
-      'SELECT local_revision, json FROM projects WHERE id = ?',
-      [id],
+  /** Two queries, however many ids. An id that is not stored has no entry in the result. */
+  async load(ids: readonly string[]): Promise<StoredProject[]> {
+    const placeholders = ids.map(() => '?').join();
+    const projectRows = await this.database.query<ProjectRow>(
+      `SELECT id, local_revision, json FROM projects WHERE id IN (${placeholders})`,
+      [...ids],
     );
-    if (!row) throw new Error(`project ${id} does not exist`);
-    const partRows = await this.database.query<{ kind: string; id: string; json: string }>(
-      'SELECT kind, id, json FROM project_parts WHERE project_id = ?',
-      [id],
+    const partRows = await this.database.query<PartRow>(
+      `SELECT project_id, kind, id, json FROM project_parts WHERE project_id IN (${placeholders})`,
+      [...ids],
     );
-    const parts = new Map(partRows.map((part) => [getPartKey(part), parseJson(part.json)]));
-    const getPart = (kind: string, partId: string): unknown =>
-      parts.get(getPartKey({ kind, id: partId }));
-    const header = headerSchema.parse(parseJson(row.json));
-    try {
-      const document = migrateProjectDocument({
-        ...header,
-        panels: header.panelIds?.map((panelId) => getPart('panel', panelId)),
-        connections: header.connectionIds?.map((connectionId) =>
-          getPart('connection', connectionId),
-        ),
-        alarms: getPart('alarms', ''),
-      });
-      // Saves write only changed rows, so a migrated project is rewritten whole, once.
-      const isMigrated = header.schemaVersion !== document.schemaVersion;
-      const localRevision = isMigrated ? await this.save(document) : row.local_revision;
-      return { document, localRevision };
-    } catch (error) {
-      if (!(error instanceof ReasonError)) throw error;
-      return { unreadable: { id, name: header.project?.name ?? null, reason: error.reason } };
+    const storedProjects = [];
+    for (const row of projectRows) {
+      const ownPartRows = partRows.filter((partRow) => partRow.project_id === row.id);
+      storedProjects.push(await this.assembleProject(row, ownPartRows));
     }
+    return storedProjects;
   }
 
   /** Writes the rows that differ from storedDocument, in one transaction. Returns localRevision. */
@@ -138,5 +137,31 @@ export class ProjectRepository {
       await connection.run('DELETE FROM project_parts WHERE project_id = ?', [id]);
       await connection.run('DELETE FROM device_state WHERE project_id = ?', [id]);
     });
+  }
+
+  private async assembleProject(row: ProjectRow, partRows: PartRow[]): Promise<StoredProject> {
+    const parts = new Map(partRows.map((part) => [getPartKey(part), parseJson(part.json)]));
+    const getPart = (kind: string, partId: string): unknown =>
+      parts.get(getPartKey({ kind, id: partId }));
+    const header = headerSchema.parse(parseJson(row.json));
+    try {
+      const document = migrateProjectDocument({
+        ...header,
+        panels: header.panelIds?.map((panelId) => getPart('panel', panelId)),
+        connections: header.connectionIds?.map((connectionId) =>
+          getPart('connection', connectionId),
+        ),
+        alarms: getPart('alarms', ''),
+      });
+      // Saves write only changed rows, so a migrated project is rewritten whole, once.
+      const isMigrated = header.schemaVersion !== document.schemaVersion;
+      const localRevision = isMigrated ? await this.save(document) : row.local_revision;
+      return { document, localRevision };
+    } catch (error) {
+      if (!(error instanceof ReasonError)) throw error;
+      return {
+        unreadable: { id: row.id, name: header.project?.name ?? null, reason: error.reason },
+      };
+    }
   }
 }

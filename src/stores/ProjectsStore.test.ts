@@ -21,7 +21,7 @@ async function createProjects(prepareSql) {
     projects,
     repository,
     rename: (name) => projects.editProject('rig', (current) => renameProject(current, name)),
-    getStoredName: async () => (await repository.load('rig')).document.project.name,
+    getStoredName: async () => (await repository.load(['rig']))[0].document.project.name,
     getSaveState: () => projects.store.getState().saveStates.rig,
   };
 }
@@ -95,5 +95,49 @@ describe('with an unreadable project', () => {
   test('it is never overwritten', async () => {
     const { projects } = await createProjects(DAMAGE_SQL);
     await expect(projects.putProject(document)).rejects.toThrow('unreadable');
+  });
+});
+
+test('more projects than one page holds all load', async () => {
+  const repository = new ProjectRepository(await openTestDatabase());
+  for (let index = 0; index < 30; index += 1) await repository.save(buildDocument());
+  const projects = new ProjectsStore(repository, new FakeClock());
+  await projects.loaded;
+  expect(projects.listDocuments()).toHaveLength(30);
+});
+
+describe('when the read of one project fails', () => {
+  async function createPartlyLoadedProjects() {
+    const { clock, repository } = await createProjects();
+    const load = repository.load.bind(repository);
+    const failingLoad = jest
+      .spyOn(repository, 'load')
+      .mockImplementation((ids) =>
+        ids.includes('other') ? Promise.reject(new Error('disk I/O error')) : load(ids),
+      );
+    const projects = new ProjectsStore(repository, clock);
+    await expect(projects.loaded).rejects.toThrow('project read failed');
+    failingLoad.mockRestore();
+    const listNames = () => projects.listDocuments().map(({ project }) => project.name);
+    return { projects, listNames };
+  }
+
+  test('the load fails, and the others are available', async () => {
+    const { projects, listNames } = await createPartlyLoadedProjects();
+    expect([projects.store.getState().loadState, listNames()]).toEqual(['Failed', ['Stored']]);
+  });
+
+  test('it is never overwritten', async () => {
+    const { projects } = await createPartlyLoadedProjects();
+    const replacement = buildDocument({ project: { id: 'other' } });
+    await expect(projects.putProject(replacement)).rejects.toThrow('project read failed');
+  });
+
+  test('a retry adds it, and keeps the unsaved edits of the others', async () => {
+    const { projects, listNames } = await createPartlyLoadedProjects();
+    projects.editProject('rig', (current) => renameProject(current, 'Unsaved'));
+    projects.retryLoad();
+    await projects.loaded;
+    expect(listNames()).toEqual(['Unsaved', 'Test rig']);
   });
 });

@@ -4,18 +4,26 @@ import type { CancelTimer, Clock } from '../domain/clock';
 import { createTaskQueue } from '../domain/createTaskQueue';
 import { ReasonError } from '../domain/message';
 import type { ProjectDocument } from '../domain/projectDocument';
-import type { ProjectRepository, UnreadableProject } from '../storage/ProjectRepository';
+import type {
+  ProjectRepository,
+  StoredProject,
+  UnreadableProject,
+} from '../storage/ProjectRepository';
 
 const AUTOSAVE_DELAY_MS = 1000;
 const MAX_UNSAVED_MS = 5000;
 const SAVE_RETRY_MS = 5000;
 /** Enough to fill the first screen; the other projects load behind it. */
 const FIRST_PAGE_SIZE = 4;
+/** Bounds the time for which validating a page blocks the JavaScript thread. */
+const PAGE_SIZE = 12;
 
+export type LoadState = 'Loading' | 'Loaded' | 'Failed';
 export type SaveState = 'Saved' | 'Pending' | 'Failed';
 
 export interface ProjectsState {
-  isLoading: boolean;
+  /** Unless it is Loaded, documents may lack stored projects. */
+  loadState: LoadState;
   /** The user's projects and the examples, by id. */
   documents: Readonly<Record<string, ProjectDocument>>;
   unreadableProjects: readonly UnreadableProject[];
@@ -33,15 +41,14 @@ function omitKey<Value>(
 
 export class ProjectsStore {
   readonly store = createStore<ProjectsState>(() => ({
-    isLoading: true,
+    loadState: 'Loading',
     documents: {},
     unreadableProjects: [],
     saveStates: {},
     localRevisions: {},
   }));
 
-  /** Resolves when every stored project is in the store. */
-  readonly loaded: Promise<void>;
+  private loadAttempt: Promise<void>;
   private readonly storedDocuments = new Map<string, ProjectDocument>();
   /** Each write computes its changed rows from the one before, so they must not overlap. */
   private readonly enqueue = createTaskQueue();
@@ -53,7 +60,17 @@ export class ProjectsStore {
     private readonly repository: ProjectRepository,
     private readonly clock: Clock,
   ) {
-    this.loaded = this.load();
+    this.loadAttempt = this.startLoad();
+  }
+
+  /** Resolves when every stored project is in the store. Rejects while loadState is Failed. */
+  get loaded(): Promise<void> {
+    return this.loadAttempt;
+  }
+
+  /** Reads the projects that a failed load left out. The others keep their unsaved edits. */
+  retryLoad(): void {
+    if (this.store.getState().loadState === 'Failed') this.loadAttempt = this.startLoad();
   }
 
   getDocument(projectId: string): ProjectDocument | undefined {
@@ -189,29 +206,66 @@ export class ProjectsStore {
     this.cancelAutosave = this.clock.setTimer(delayMs, () => void this.flush());
   }
 
-  private async load(): Promise<void> {
-    const projectIds = await this.repository.listIds();
-    await this.loadPage(projectIds.slice(0, FIRST_PAGE_SIZE));
-    await this.loadPage(projectIds.slice(FIRST_PAGE_SIZE));
-    this.store.setState({ isLoading: false });
+  private startLoad(): Promise<void> {
+    this.store.setState({ loadState: 'Loading' });
+    const attempt = this.loadMissingProjects().catch((cause: unknown) => {
+      throw new ReasonError(
+        'project read failed',
+        { key: 'projects.loadFailure.blocked' },
+        { cause },
+      );
+    });
+    attempt.then(
+      () => this.store.setState({ loadState: 'Loaded' }),
+      () => this.store.setState({ loadState: 'Failed' }),
+    );
+    return attempt;
   }
 
-  private async loadPage(projectIds: readonly string[]): Promise<void> {
-    const storedProjects = [];
-    for (const projectId of projectIds) storedProjects.push(await this.repository.load(projectId));
+  private async loadMissingProjects(): Promise<void> {
+    const storedIds = await this.repository.listIds();
+    const unreadableIds = this.store.getState().unreadableProjects.map(({ id }) => id);
+    const queuedIds = storedIds.filter(
+      (id) => !this.storedDocuments.has(id) && !unreadableIds.includes(id),
+    );
+    const errors: unknown[] = [];
+    for (let pageSize = FIRST_PAGE_SIZE; queuedIds.length > 0; pageSize = PAGE_SIZE) {
+      errors.push(...(await this.loadPage(queuedIds.splice(0, pageSize))));
+    }
+    if (errors.length > 0) throw errors[0];
+  }
+
+  /** Returns the error of each project that could not be read. */
+  private async loadPage(projectIds: readonly string[]): Promise<unknown[]> {
+    try {
+      this.addStoredProjects(await this.repository.load(projectIds));
+      return [];
+    } catch (error) {
+      if (projectIds.length === 1) return [error];
+      // One corrupt row fails the whole query, and must not hide the other projects.
+      const errors = [];
+      for (const projectId of projectIds) errors.push(...(await this.loadPage([projectId])));
+      return errors;
+    }
+  }
+
+  private addStoredProjects(storedProjects: readonly StoredProject[]): void {
+    const state = this.store.getState();
+    const documents = { ...state.documents };
+    const saveStates = { ...state.saveStates };
+    const localRevisions = { ...state.localRevisions };
+    const unreadableProjects = [...state.unreadableProjects];
     for (const stored of storedProjects) {
       if ('unreadable' in stored) {
-        this.store.setState(({ unreadableProjects }) => ({
-          unreadableProjects: [...unreadableProjects, stored.unreadable],
-        }));
-      } else {
-        const { id } = stored.document.project;
-        this.storedDocuments.set(id, stored.document);
-        this.store.setState(({ documents }) => ({
-          documents: { ...documents, [id]: stored.document },
-          ...this.getSavedState(id, stored.localRevision, 'Saved'),
-        }));
+        unreadableProjects.push(stored.unreadable);
+        continue;
       }
+      const { id } = stored.document.project;
+      this.storedDocuments.set(id, stored.document);
+      documents[id] = stored.document;
+      saveStates[id] = 'Saved';
+      localRevisions[id] = stored.localRevision;
     }
+    this.store.setState({ documents, saveStates, localRevisions, unreadableProjects });
   }
 }

@@ -25,7 +25,7 @@ describe.each(releases)('release %s', (release) => {
     await connection.execute(readFixture(release, 'projects.sql').toString());
     const database = new Database(connection);
     await database.migrate(PROJECT_MIGRATIONS);
-    const stored = await new ProjectRepository(database).load(expectedDocument.project.id);
+    const [stored] = await new ProjectRepository(database).load([expectedDocument.project.id]);
     expect(stored.document).toMatchObject(expectedDocument);
   });
 

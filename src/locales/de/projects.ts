@@ -16,6 +16,12 @@ export const projects: Catalog['projects'] = {
   },
   examplesIntro:
     'Diese laufen mit simulierten Daten, ohne Gerät und ohne Netzwerk. Kopieren Sie eines, um zu sehen, wie es aufgebaut ist.',
+  loadFailure: {
+    title: 'Ihre Projekte konnten nicht geladen werden',
+    partialTitle: 'Einige Projekte konnten nicht geladen werden',
+    text: 'Der Speicher dieses Geräts konnte nicht gelesen werden. Es wurde nichts geändert. Versuchen Sie es erneut. Hilft das nicht, geben Sie Speicher frei und starten Sie das Gerät neu.',
+    blocked: 'Nicht alle Projekte sind geladen. Versuchen Sie es zuerst unter Projekte erneut.',
+  },
   new: 'Neues Projekt',
   newerVersion:
     'Dieses Projekt stammt aus einer neueren Version von Tagdeck. Aktualisieren Sie die App, um es zu öffnen.',

@@ -14,6 +14,12 @@ export const projects = {
   },
   examplesIntro:
     'These run on simulated data, with no device and no network. Copy one to see how it is built.',
+  loadFailure: {
+    title: 'Your projects could not be loaded',
+    partialTitle: 'Some projects could not be loaded',
+    text: 'This device’s storage could not be read. Nothing was changed. Try again; if it keeps failing, free some storage and restart the device.',
+    blocked: 'Not all projects are loaded. Go to Projects and try again there first.',
+  },
   new: 'New project',
   newerVersion: 'This project comes from a newer version of Tagdeck. Update the app to open it.',
   noMatch: { title: 'Nothing found', text: 'Nothing here matches “{{query}}”.' },

@@ -16,6 +16,12 @@ export const projects: Catalog['projects'] = {
   },
   examplesIntro:
     'Funcionan con datos simulados, sin dispositivo ni red. Copie uno para ver cómo está hecho.',
+  loadFailure: {
+    title: 'No se pudieron cargar sus proyectos',
+    partialTitle: 'No se pudieron cargar algunos proyectos',
+    text: 'No se pudo leer el almacenamiento de este dispositivo. No se cambió nada. Reinténtelo; si sigue fallando, libere espacio y reinicie el dispositivo.',
+    blocked: 'No están cargados todos los proyectos. Reinténtelo primero en Proyectos.',
+  },
   new: 'Nuevo proyecto',
   newerVersion:
     'Este proyecto procede de una versión más reciente de Tagdeck. Actualice la app para abrirlo.',

@@ -16,6 +16,12 @@ export const projects: Catalog['projects'] = {
   },
   examplesIntro:
     'Ils tournent sur des données simulées, sans appareil ni réseau. Copiez-en un pour voir comment il est construit.',
+  loadFailure: {
+    title: 'Impossible de charger vos projets',
+    partialTitle: 'Impossible de charger certains projets',
+    text: 'Le stockage de cet appareil n’a pas pu être lu. Rien n’a été modifié. Réessayez. Si l’erreur persiste, libérez de l’espace et redémarrez l’appareil.',
+    blocked: 'Tous les projets ne sont pas chargés. Réessayez d’abord dans Projets.',
+  },
   new: 'Nouveau projet',
   newerVersion:
     'Ce projet vient d’une version plus récente de Tagdeck. Mettez l’application à jour pour l’ouvrir.',

@@ -14,6 +14,7 @@ import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { NameSheet } from '../../components/NameSheet';
 import { NoMatchState } from '../../components/NoMatchState';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { TopBar } from '../../components/TopBar';
@@ -39,9 +40,9 @@ export function ProjectsScreen(): ReactElement {
   const { projects, sync, syncRecords } = useAppServices();
   const { createProject, suggestName } = useProjectActions();
   const requestAccess = useTierGuard();
-  const [isLoading, unreadableProjects] = useStore(
+  const [loadState, unreadableProjects] = useStore(
     projects.store,
-    useShallow((state) => [state.isLoading, state.unreadableProjects] as const),
+    useShallow((state) => [state.loadState, state.unreadableProjects] as const),
   );
   const documentsById = useFocusedStore(projects.store, (state) => state.documents);
   const server = useObservable(sync.server);
@@ -50,12 +51,13 @@ export function ProjectsScreen(): ReactElement {
   const [isNaming, setIsNaming] = useState(false);
   const [menuProjectId, setMenuProjectId] = useState('');
 
+  const isLoaded = loadState === 'Loaded';
   const documents = Object.values(documentsById)
     .filter(({ project }) => !project.isExample)
     .sort((left, right) => right.project.updatedAt.localeCompare(left.project.updatedAt));
   const matches = filterByQuery(documents, query ?? '', ({ project }) => [project.name]);
   const serverOnlyProjects = filterByQuery(
-    (isLoading ? [] : (server.projects ?? [])).filter(
+    (isLoaded ? (server.projects ?? []) : []).filter(
       ({ id }) => !documentsById[id] && !unreadableProjects.some((project) => project.id === id),
     ),
     query ?? '',
@@ -67,7 +69,7 @@ export function ProjectsScreen(): ReactElement {
   const hasAlerts =
     server.outage !== null || conflictingProjects.length + server.invitations.length > 0;
   const itemCount = documents.length + unreadableProjects.length + serverOnlyProjects.length;
-  const isEmpty = !isLoading && itemCount === 0 && !hasAlerts;
+  const isEmpty = isLoaded && itemCount === 0 && !hasAlerts;
   const menuDocument = documentsById[menuProjectId];
 
   async function startNewProject(): Promise<void> {
@@ -109,7 +111,16 @@ export function ProjectsScreen(): ReactElement {
           <SearchField autoFocus label={t('projects.search')} value={query} onChange={setQuery} />
         </View>
       )}
-      {isEmpty ? (
+      {loadState === 'Failed' && itemCount === 0 ? (
+        <EmptyState
+          illustration="panel"
+          badgeIcon="priority-high"
+          title={t('projects.loadFailure.title')}
+          text={t('projects.loadFailure.text')}
+        >
+          <Button label={t('actions.retry')} onPress={() => projects.retryLoad()} />
+        </EmptyState>
+      ) : isEmpty ? (
         <EmptyState
           illustration="panel"
           title={t('projects.empty.title')}
@@ -138,11 +149,21 @@ export function ProjectsScreen(): ReactElement {
             />
           )}
           header={
-            hasAlerts && <SyncAlerts server={server} conflictingProjects={conflictingProjects} />
+            loadState === 'Failed' ? (
+              <Notice
+                tone="danger"
+                icon="error-outline"
+                title={t('projects.loadFailure.partialTitle')}
+                text={t('projects.loadFailure.text')}
+                action={{ label: t('actions.retry'), onPress: () => projects.retryLoad() }}
+              />
+            ) : (
+              hasAlerts && <SyncAlerts server={server} conflictingProjects={conflictingProjects} />
+            )
           }
           footer={
             <View style={styles.footer}>
-              {isLoading && <Skeleton blockCount={2} blockHeight={236} />}
+              {loadState === 'Loading' && <Skeleton blockCount={2} blockHeight={236} />}
               {unreadableProjects.map((project) => (
                 <UnreadableProjectCard key={project.id} project={project} />
               ))}
@@ -160,7 +181,7 @@ export function ProjectsScreen(): ReactElement {
           }
         />
       )}
-      {!isEmpty && !isLoading && (
+      {!isEmpty && isLoaded && (
         <FloatingButton isAboveTabBar label={t('projects.new')} onPress={startNewProject} />
       )}
       {isNaming && (

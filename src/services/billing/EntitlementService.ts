@@ -90,7 +90,9 @@ export class EntitlementService {
 
   /** True if request may go ahead, either at once or because the user has just upgraded. */
   async requestAccess(request: TierRequest): Promise<boolean> {
-    const projectCount = await this.dependencies.countProjects();
+    // Counting waits for every project to load, which no other limit depends on.
+    const projectCount =
+      request.kind === 'createProject' ? await this.dependencies.countProjects() : 0;
     const limit = findTierLimit(request, { tier: this.getTier(), projectCount });
     if (!limit) return true;
     await this.openUpgrade(limit);

@@ -13,7 +13,6 @@ export async function watchDeletedConnections(
   credentials: CredentialStore,
   onError: (error: unknown) => void,
 ): Promise<void> {
-  await projects.loaded;
   projects.store.subscribe((state, previous) => {
     const connectionIds = new Set(listConnectionIds(state));
     const deletedIds = listConnectionIds(previous).filter((id) => !connectionIds.has(id));
@@ -29,6 +28,7 @@ export async function watchDeletedConnections(
   });
 
   // The app may have been killed between a deletion and this cleanup.
+  await projects.loaded;
   const state = projects.store.getState();
   const connectionIds = new Set(listConnectionIds(state));
   await credentials.deleteWhere(
