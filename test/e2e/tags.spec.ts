@@ -56,7 +56,7 @@ test('a missing factor tag is added on top of the form that needs it', async ({ 
   await app.fill('Address', '40002');
   await app.tap('Save');
 
-  await app.select('Scale factor tag', /^Power_SF/);
+  await app.tap(/^Power_SF/, 'radio');
   await expect(app.find('textbox', 'Name')).toHaveValue('Power');
 });
 

@@ -10,16 +10,9 @@ import { useAppServices } from '../../hooks/useAppServices';
 import { useEditProject } from '../../hooks/useEditProject';
 import { useSetting } from '../../hooks/useSetting';
 
-interface FirstConnectionButtonsProps {
-  projectId: string;
-  /** Called before another screen opens, so that a sheet can close. */
-  onLeave?(): void;
-}
-
 export function FirstConnectionButtons({
   projectId,
-  onLeave,
-}: FirstConnectionButtonsProps): ReactElement {
+}: { projectId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { createId, feedback } = useAppServices();
@@ -43,10 +36,7 @@ export function FirstConnectionButtons({
     <>
       <Button
         label={t('connections.add')}
-        onPress={() => {
-          onLeave?.();
-          navigation.navigate('ConnectionForm', { projectId });
-        }}
+        onPress={() => navigation.navigate('ConnectionForm', { projectId })}
       />
       <Button
         variant="secondary"

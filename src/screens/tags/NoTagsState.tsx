@@ -10,11 +10,9 @@ import { useAddTagActions } from './useAddTagActions';
 interface NoTagsStateProps {
   projectId: string;
   connection: Connection;
-  /** Called before another screen opens, so that a sheet can close. */
-  onLeave?(): void;
 }
 
-export function NoTagsState({ projectId, connection, onLeave }: NoTagsStateProps): ReactElement {
+export function NoTagsState({ projectId, connection }: NoTagsStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = [
@@ -35,10 +33,7 @@ export function NoTagsState({ projectId, connection, onLeave }: NoTagsStateProps
           key={title}
           variant={index === 0 ? 'primary' : 'secondary'}
           label={title}
-          onPress={() => {
-            onLeave?.();
-            onPress();
-          }}
+          onPress={onPress}
         />
       ))}
     </EmptyState>

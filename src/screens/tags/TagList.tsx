@@ -1,6 +1,7 @@
 // The searchable, live list of one connection's tags, for the Tags section and the tag picker.
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../components/CardList';
 import { ChipRow } from '../../components/ChipRow';
 import { SearchField } from '../../components/fields/SearchField';
@@ -12,6 +13,7 @@ import { filterByQuery } from '../../domain/filterByQuery';
 import type { ProjectDocument } from '../../domain/projectDocument';
 import type { Tag } from '../../domain/tag';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { spacing } from '../../theme/tokens';
 import { NoTagsState } from './NoTagsState';
 import { PreviewStatusNotice } from './PreviewStatusNotice';
 import { TagRow } from './TagRow';
@@ -32,7 +34,8 @@ interface TagListProps {
   onChangeQuery(query: string): void;
   isLive: boolean;
   getRowProps(tag: Tag): Partial<ListRowProps>;
-  onLeave?(): void;
+  /** Beside the search field. */
+  searchAction?: ReactElement;
 }
 
 export function TagList(props: TagListProps): ReactElement {
@@ -59,7 +62,9 @@ export function TagList(props: TagListProps): ReactElement {
               />
             )}
             {(tags.length > 0 || query !== '') && (
+<View style={styles.searchRow}><View style={styles.searchField}>
               <SearchField label={t('tags.search')} value={query} onChange={props.onChangeQuery} />
+</View>{props.searchAction}</View>
             )}
           </Filters>
           {preview && <PreviewStatusNotice preview={preview} connectionId={connection.id} />}
@@ -67,7 +72,7 @@ export function TagList(props: TagListProps): ReactElement {
       }
       empty={
         query === '' ? (
-          <NoTagsState projectId={projectId} connection={connection} onLeave={props.onLeave} />
+          <NoTagsState projectId={projectId} connection={connection} />
         ) : (
           <NoMatchState query={query} />
         )
@@ -75,3 +80,8 @@ export function TagList(props: TagListProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  searchField: { flex: 1 },
+});

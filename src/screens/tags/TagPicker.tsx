@@ -7,9 +7,10 @@ import { Row } from '../../components/Row';
 import { findConnection, indexTags, type TagEntry } from '../../domain/documentQueries';
 import type { ProjectDocument } from '../../domain/projectDocument';
 import type { Tag } from '../../domain/tag';
-import { useSelection } from '../../hooks/useSelection';
+import type { useSelection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
 import { NoConnectionsState } from '../connections/NoConnectionsState';
+import { AddTagButton } from './AddTagButton';
 import { searchTags, TagList } from './TagList';
 
 export interface TagPickerProps {
@@ -26,19 +27,25 @@ export interface TagPickerProps {
   onClose(): void;
 }
 
-export function TagPicker(props: TagPickerProps): ReactElement {
+/** Held by the sheet, so that it outlives this component. */
+interface TagPickerState {
+  selection: ReturnType<typeof useSelection>;
+  shownConnectionId: string;
+  onShowConnection(connectionId: string): void;
+}
+
+export function TagPicker(props: TagPickerProps & TagPickerState): ReactElement {
   const { document, isAccepted = () => true, isMultiple, selectedTagId, onClear, onClose } = props;
+  const { selection } = props;
   const { t } = useTranslation();
-  const selection = useSelection();
   const [query, setQuery] = useState('');
-  const [connectionId, setConnectionId] = useState(props.connectionId ?? '');
   const { connections } = document;
   const connection =
-    findConnection(document, connectionId) ??
+    findConnection(document, props.shownConnectionId) ??
     connections.find(({ tags }) => tags.some(({ id }) => id === selectedTagId)) ??
     connections.find(({ tags }) => tags.some(isAccepted)) ??
     connections[0];
-  if (!connection) return <NoConnectionsState projectId={document.project.id} onLeave={onClose} />;
+  if (!connection) return <NoConnectionsState projectId={document.project.id} />;
   const tags = searchTags(connection.tags.filter(isAccepted), query);
 
   function pick(tagIds: ReadonlySet<string>): void {
@@ -52,11 +59,11 @@ export function TagPicker(props: TagPickerProps): ReactElement {
         isLive
         document={document}
         connection={connection}
-        onChangeConnection={props.connectionId ? undefined : setConnectionId}
+        onChangeConnection={props.connectionId ? undefined : props.onShowConnection}
         tags={tags}
         query={query}
         onChangeQuery={setQuery}
-        onLeave={onClose}
+        searchAction={<AddTagButton projectId={document.project.id} connection={connection} />}
         getRowProps={({ id }) =>
           isMultiple
             ? {
