@@ -45,6 +45,7 @@ export const projectFiles: Catalog['projectFiles'] = {
     later: 'Nicht jetzt',
     hostBlocked:
       'Diese Geräteadresse stammt aus einer Datei oder vom Server. Prüfen und akzeptieren Sie sie zuerst.',
+    duplicateBlocked: 'Akzeptieren Sie diese Geräte und Schreibzugriffe, bevor Sie duplizieren.',
     writesBlocked:
       'Bedienelemente sind gesperrt, bis Sie die Änderungen aus einer Datei oder vom Server akzeptieren.',
     outdated: 'Das Projekt hat sich gerade geändert. Prüfen Sie die Liste erneut.',

@@ -38,6 +38,7 @@ export const projectFiles = {
     accept: 'Accept',
     later: 'Not now',
     hostBlocked: 'This device address came from a file or the server. Review and accept it first.',
+    duplicateBlocked: 'Accept these devices and writes before you duplicate.',
     writesBlocked: 'Controls are blocked until you accept what a file or the server changed.',
     outdated: 'The project has just changed. Check the list again.',
     slot: 'slot {{slot}}',

@@ -43,6 +43,7 @@ export const projectFiles: Catalog['projectFiles'] = {
     later: 'Ahora no',
     hostBlocked:
       'Esta dirección de dispositivo procede de un archivo o del servidor. Revísela y acéptela primero.',
+    duplicateBlocked: 'Acepte estos dispositivos y escrituras antes de duplicar.',
     writesBlocked:
       'Los mandos están bloqueados hasta que acepte lo que ha cambiado un archivo o el servidor.',
     outdated: 'El proyecto acaba de cambiar. Vuelva a revisar la lista.',

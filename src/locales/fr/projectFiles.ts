@@ -44,6 +44,7 @@ export const projectFiles: Catalog['projectFiles'] = {
     later: 'Plus tard',
     hostBlocked:
       'Cette adresse d’appareil vient d’un fichier ou du serveur. Vérifiez-la et acceptez-la d’abord.',
+    duplicateBlocked: 'Acceptez ces appareils et ces écritures avant de dupliquer.',
     writesBlocked:
       'Les commandes sont bloquées tant que vous n’avez pas accepté ce qu’un fichier ou le serveur a modifié.',
     outdated: 'Le projet vient de changer. Vérifiez à nouveau la liste.',

@@ -35,6 +35,7 @@ import { useSetting } from '../../hooks/useSetting';
 import { useTier, useTierGuard } from '../../hooks/useTierGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { addConnectionCopy } from '../../services/tags/duplicateTags';
+import { useAcceptanceGuard } from '../project-files/useAcceptanceGuard';
 import { attachTags, createConnectionDraft, isSameDevice } from './connectionDrafts';
 import { EthernetIpFields } from './EthernetIpFields';
 import { ModbusFields } from './ModbusFields';
@@ -67,6 +68,7 @@ export function ConnectionFormScreen({
   const pollMs = useSetting('defaultPollMs');
   const editProject = useEditProject(projectId);
   const requestAccess = useTierGuard();
+  const requireAcceptance = useAcceptanceGuard(projectId);
   const isFree = useTier() === 'Free';
   const { result: testResult, run: runTest, reset: resetTest } = useConnectionTest(projectId);
 
@@ -101,6 +103,7 @@ export function ConnectionFormScreen({
   }
 
   async function save(values: Connection): Promise<void> {
+    if (isCopy && !requireAcceptance()) return;
     const previousProtocol = isCopy ? undefined : source?.protocol;
     if (!(await requestAccess({ kind: 'saveConnection', protocol, previousProtocol }))) return;
     const sameDeviceConnection = isCopy && connections.find((other) => isSameDevice(other, values));

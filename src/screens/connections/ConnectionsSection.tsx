@@ -13,6 +13,7 @@ import { useEditProject } from '../../hooks/useEditProject';
 import { useSelection } from '../../hooks/useSelection';
 import type { ScreenProps } from '../../navigation/routes';
 import { ProjectTopBar, type SectionProps } from '../project/ProjectTopBar';
+import { useAcceptanceGuard } from '../project-files/useAcceptanceGuard';
 import { describeTagUsage } from '../tags/describeTagUsage';
 import { ConnectionCard } from './ConnectionCard';
 import { NoConnectionsState } from './NoConnectionsState';
@@ -25,6 +26,7 @@ export function ConnectionsSection({ document }: SectionProps): ReactElement {
   const { feedback, runtime } = useAppServices();
   const projectId = document.project.id;
   const editProject = useEditProject(projectId);
+  const requireAcceptance = useAcceptanceGuard(projectId);
   const [menuConnection, setMenuConnection] = useState<Connection | null>(null);
   const testing = useSelection();
 
@@ -97,7 +99,7 @@ export function ConnectionsSection({ document }: SectionProps): ReactElement {
             {
               icon: 'content-copy',
               title: t('connections.duplicate'),
-              onPress: () => openForm(menuConnection.id, true),
+              onPress: () => requireAcceptance() && openForm(menuConnection.id, true),
             },
             {
               icon: 'delete-outline',

@@ -10,9 +10,7 @@ import { useAppServices } from '../../hooks/useAppServices';
 import { useEditProject } from '../../hooks/useEditProject';
 import { useSetting } from '../../hooks/useSetting';
 
-export function FirstConnectionButtons({
-  projectId,
-}: { projectId: string }): ReactElement {
+export function FirstConnectionButtons({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { createId, feedback } = useAppServices();

@@ -16,6 +16,7 @@ import { getProtocolDefinition } from '../../drivers/registry';
 import { useAppServices } from '../../hooks/useAppServices';
 import { useEditProject } from '../../hooks/useEditProject';
 import { duplicateTags, type TagDuplication } from '../../services/tags/duplicateTags';
+import { useAcceptanceGuard } from '../project-files/useAcceptanceGuard';
 
 const MAX_COPY_COUNT = 100;
 const NO_REPLACEMENT = { find: '', replaceWith: '' };
@@ -32,6 +33,7 @@ export function DuplicateTagsForm(props: TagSelectionProps): ReactElement {
   const { t } = useTranslation();
   const { createId, feedback } = useAppServices();
   const editProject = useEditProject(document.project.id);
+  const requireAcceptance = useAcceptanceGuard(document.project.id);
   const [options, setOptions] = useState<TagDuplication>({
     name: NO_REPLACEMENT,
     address: NO_REPLACEMENT,
@@ -55,6 +57,7 @@ export function DuplicateTagsForm(props: TagSelectionProps): ReactElement {
   const hiddenCount = copies.length - shownCopies.length;
 
   function save(): void {
+    if (!requireAcceptance()) return;
     if (!editProject((current) => duplicate(current).document)) return;
     feedback.showToast(t('tags.added', { count: copies.length }), 'success');
     onDone();

@@ -62,9 +62,16 @@ export function TagList(props: TagListProps): ReactElement {
               />
             )}
             {(tags.length > 0 || query !== '') && (
-<View style={styles.searchRow}><View style={styles.searchField}>
-              <SearchField label={t('tags.search')} value={query} onChange={props.onChangeQuery} />
-</View>{props.searchAction}</View>
+              <View style={styles.searchRow}>
+                <View style={styles.searchField}>
+                  <SearchField
+                    label={t('tags.search')}
+                    value={query}
+                    onChange={props.onChangeQuery}
+                  />
+                </View>
+                {props.searchAction}
+              </View>
             )}
           </Filters>
           {preview && <PreviewStatusNotice preview={preview} connectionId={connection.id} />}

@@ -21,7 +21,12 @@ export function TagPickerSheet({
   );
   return (
     <Sheet isList title={title ?? defaultTitle} onClose={pickerProps.onClose}>
-      <TagPicker {...pickerProps} selection={selection} shownConnectionId={shownConnectionId} onShowConnection={setShownConnectionId} />
+      <TagPicker
+        {...pickerProps}
+        selection={selection}
+        shownConnectionId={shownConnectionId}
+        onShowConnection={setShownConnectionId}
+      />
     </Sheet>
   );
 }

@@ -17,6 +17,7 @@ import {
 import type { EndpointOffer } from '../../../drivers/opcua/findEndpoints';
 import { SECURITY_POLICIES } from '../../../drivers/opcua/security/securityPolicy';
 import type { ServerAddress } from '../../../drivers/opcua/transport/UaConnection';
+import { useAppServices } from '../../../hooks/useAppServices';
 import { OwnCertificateSheet } from '../../certificates/OwnCertificateSheet';
 import { EndpointSheet } from './EndpointSheet';
 import { EndpointUrlField } from './EndpointUrlField';
@@ -27,6 +28,7 @@ const POLICY_OPTIONS = SECURITY_POLICIES.map(({ name }) => ({ value: name, label
 
 export function OpcUaFields({ login }: { login: OpcUaLogin }): ReactElement {
   const { t } = useTranslation();
+  const { acceptance } = useAppServices();
   const form = useFormContext<ConnectionOf<'OpcUa'>>();
   const mode = useFormField<SecurityMode>('params.securityMode');
   const policy = useFormField<SecurityPolicyName>('params.securityPolicy');
@@ -37,6 +39,8 @@ export function OpcUaFields({ login }: { login: OpcUaLogin }): ReactElement {
     if (!(await form.trigger(['host', 'port'], { shouldFocus: true }))) return;
     Keyboard.dismiss();
     const values = form.getValues();
+    const blockingProjectId = acceptance.findBlockingProjectId(values);
+    if (blockingProjectId) return acceptance.promptedProjectId.set(blockingProjectId);
     setSearchedAddress({
       host: values.host,
       port: values.port,
