@@ -1,5 +1,6 @@
 // A running panel without its screen: fingers go through the real router, controls and runtime.
 import { TouchRouter } from '../src/canvas/TouchRouter';
+import type { Protocol } from '../src/domain/connection';
 import { indexTags } from '../src/domain/documentQueries';
 import type { Tag } from '../src/domain/tag';
 import { ControlCommands } from '../src/screens/panel/run/ControlCommands';
@@ -13,18 +14,19 @@ const TAGS: Record<string, Partial<Tag>> = {
   fan: { dataType: 'Bool' },
   permit: { dataType: 'Bool' },
   speed: { dataType: 'Int16' },
+  batch: { dataType: 'String', stringLength: 4 },
   locked: { dataType: 'Bool', access: 'Read' },
 };
 
 /** Widget n is 248 x 80 at y = 100 n, unless its fields say otherwise. */
 export async function startTestPanel(
   widgetFields: Record<string, unknown>[],
-  { zoom = 1, testRuntime = createTestRuntime() } = {},
+  { zoom = 1, testRuntime = createTestRuntime(), protocol = 'ModbusTcp' as Protocol } = {},
 ) {
   const widgets = widgetFields.map((fields, index) =>
     buildWidget({ x: 0, y: index * 100, w: 248, h: 80, ...fields }),
   );
-  const connections = [buildConnection({ tags: buildTags(TAGS) })];
+  const connections = [buildConnection({ protocol, tags: buildTags(TAGS) })];
   const document = buildDocument({ panels: [buildPanel({ widgets })], connections });
   const run = await startTestSession(document, testRuntime);
   const { clock, session } = run;

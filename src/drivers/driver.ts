@@ -18,7 +18,8 @@ export type DriverTag = Pick<
 >;
 
 export type ReadResult =
-  | { quality: 'Good'; value: RawValue }
+  /** maxTextLength: the capacity of a String, if the device defines it. */
+  | { quality: 'Good'; value: RawValue; maxTextLength?: number }
   | { quality: 'Uncertain'; value: RawValue; reason: Message }
   | { quality: 'Bad'; reason: Message };
 

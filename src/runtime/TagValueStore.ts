@@ -21,9 +21,10 @@ export function isSameMessage(left: Message | null, right: Message | null): bool
 }
 
 function isSameValue(left: TagValue, right: TagValue): boolean {
-  if (left.quality === 'Good' || right.quality === 'Good') {
-    return left.quality === right.quality && left.value === right.value;
+  if (left.quality === 'Good' && right.quality === 'Good') {
+    return left.value === right.value && left.maxTextLength === right.maxTextLength;
   }
+  if (left.quality === 'Good' || right.quality === 'Good') return false;
   return left.value === right.value && isSameMessage(left.reason, right.reason);
 }
 

@@ -89,5 +89,6 @@ export function interpretReadResult(
   if (typeof result.value === 'bigint' && !Number.isSafeInteger(Number(result.value))) {
     return { quality: 'Uncertain', value, reason: { key: 'runtime.value.imprecise' } };
   }
-  return { quality: 'Good', value };
+  const { maxTextLength } = result;
+  return maxTextLength ? { quality: 'Good', value, maxTextLength } : { quality: 'Good', value };
 }

@@ -4,7 +4,8 @@ import type { Message } from '../domain/message';
 export type DisplayValue = boolean | number | string;
 
 export type TagValue =
-  | { quality: 'Good'; value: DisplayValue }
+  /** maxTextLength: the capacity of a String, if the device defines it. */
+  | { quality: 'Good'; value: DisplayValue; maxTextLength?: number }
   | { quality: 'Uncertain'; value: DisplayValue; reason: Message }
   | { quality: 'Bad'; value: null; reason: Message };
 

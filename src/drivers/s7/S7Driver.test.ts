@@ -135,6 +135,11 @@ describe('strings', () => {
     expect(await scanValues(driver, tags)).toEqual({ values: ['Hey'], requestCount: 1 });
   });
 
+  test('a read reports the declared capacity', async () => {
+    db1.set([20, 0], 10);
+    expect((await driver.readBatch([text])).results.get(text.id).maxTextLength).toBe(20);
+  });
+
   test('a length above the capacity is Bad', async () => {
     db1.set([4, 5], 10);
     expect((await scanValues(driver, [text])).values).toEqual(['s7.notAString']);

@@ -57,7 +57,8 @@ function decodeSpan({ tag, bitIndex }: TagSpan, bytes: SpanResult): ReadResult |
   if (!header) return { quality: 'Bad', reason: { key: 's7.notAString' } };
   const end = STRING_HEADER_LENGTH + header.length;
   if (end > bytes.length) return null;
-  return { quality: 'Good', value: decodeLatin1(bytes.subarray(STRING_HEADER_LENGTH, end)) };
+  const value = decodeLatin1(bytes.subarray(STRING_HEADER_LENGTH, end));
+  return { quality: 'Good', value, maxTextLength: header.capacity };
 }
 
 export class Scanner {

@@ -55,6 +55,8 @@ export const run: Catalog['run'] = {
     newValue: 'Neuer Wert',
     newValueLabel: 'Neuer Wert: {{value}}',
     newText: 'Neuer Text',
+    textLength: '{{length}} von {{maxLength}} Zeichen',
+    textTooLong: 'Zu lang: {{length}} von {{maxLength}} Zeichen. Kürzen Sie den Text.',
     rounded: 'Die Variable wird auf {{value}} gesetzt.',
     clamped: 'Das passt nicht in die Variable. Der nächstliegende Wert ist {{value}}.',
     changeSign: 'Vorzeichen wechseln',

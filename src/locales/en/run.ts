@@ -52,6 +52,8 @@ export const run = {
     newValue: 'New value',
     newValueLabel: 'New value: {{value}}',
     newText: 'New text',
+    textLength: '{{length}} of {{maxLength}} characters',
+    textTooLong: 'Too long: {{length}} of {{maxLength}} characters. Shorten the text.',
     rounded: 'The tag will be set to {{value}}.',
     clamped: 'That does not fit the tag. The nearest value is {{value}}.',
     changeSign: 'Change sign',

@@ -55,6 +55,8 @@ export const run: Catalog['run'] = {
     newValue: 'Valor nuevo',
     newValueLabel: 'Valor nuevo: {{value}}',
     newText: 'Texto nuevo',
+    textLength: '{{length}} de {{maxLength}} caracteres',
+    textTooLong: 'Demasiado largo: {{length}} de {{maxLength}} caracteres. Acorte el texto.',
     rounded: 'La variable se pondrá a {{value}}.',
     clamped: 'No cabe en la variable. El valor más cercano es {{value}}.',
     changeSign: 'Cambiar signo',

@@ -55,6 +55,8 @@ export const run: Catalog['run'] = {
     newValue: 'Nouvelle valeur',
     newValueLabel: 'Nouvelle valeur : {{value}}',
     newText: 'Nouveau texte',
+    textLength: 'Caractères : {{length}} sur {{maxLength}}',
+    textTooLong: 'Trop long : {{length}} caractères sur {{maxLength}}. Raccourcissez le texte.',
     rounded: 'La variable sera mise à {{value}}.',
     clamped: 'Cela ne tient pas dans la variable. La valeur la plus proche est {{value}}.',
     changeSign: 'Changer le signe',

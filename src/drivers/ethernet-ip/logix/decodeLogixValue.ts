@@ -27,7 +27,7 @@ function decodeString({ type, bytes }: TagData): ReadResult {
   const capacity = type.handle === STRING_HANDLE ? STRING_CAPACITY : bytes.length - LEN_BYTE_COUNT;
   const length = reader.readInt32();
   return length >= 0 && length <= capacity
-    ? { quality: 'Good', value: decodeLatin1(reader.readBytes(length)) }
+    ? { quality: 'Good', value: decodeLatin1(reader.readBytes(length)), maxTextLength: capacity }
     : { quality: 'Bad', reason: { key: 'logix.stringLengthInvalid' } };
 }
 

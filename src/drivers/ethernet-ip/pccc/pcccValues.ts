@@ -35,7 +35,8 @@ export function decodeValue(
     return { quality: 'Bad', reason: { key: 'pccc.stringLengthInvalid' } };
   }
   const characters = swapBytePairs(data.subarray(offset + 2, offset + 2 + MAX_STRING_LENGTH));
-  return { quality: 'Good', value: decodeLatin1(characters.subarray(0, length)) };
+  const value = decodeLatin1(characters.subarray(0, length));
+  return { quality: 'Good', value, maxTextLength: MAX_STRING_LENGTH };
 }
 
 function encodeString(text: string): Uint8Array {

@@ -142,3 +142,17 @@ test('a screen reader picks the position of a selector from a list', async () =>
   await run.clock.advance(0);
   expect([run.commands.entry.get()?.kind, run.device.writes]).toEqual(['state', []]);
 });
+
+test.each([
+  ['ModbusTcp', 4],
+  ['S7', 6],
+])('a text for %s is refused before Write above %i characters', async (protocol, maxLength) => {
+  const testRuntime = createTestRuntime();
+  testRuntime.device.results.set('batch', { quality: 'Good', value: '', maxTextLength: 6 });
+  const textInput = { type: 'textInput', bindings: { value: 'batch' } };
+  const { commands, tap } = await startTestPanel([textInput], { testRuntime, protocol });
+  await tap();
+  const checkLength = (length) => commands.checkEntry(commands.entry.get(), 'x'.repeat(length));
+  expect(checkLength(maxLength).isAllowed).toBe(true);
+  expect(checkLength(maxLength + 1).reason.key).toBe('run.entry.textTooLong');
+});

@@ -6,6 +6,7 @@ import type { Message } from '../../../domain/message';
 import { createObservable } from '../../../domain/observable';
 import { getWriteTagId } from '../../../domain/widgetBase';
 import type { WriteOutcome } from '../../../drivers/driver';
+import { getProtocolDefinition } from '../../../drivers/registry';
 import type {
   MomentaryPress,
   MomentaryRequest,
@@ -130,7 +131,19 @@ export class ControlCommands {
     if (control) await this.write(control, value);
   }
 
+  /** Undefined if the protocol has no limit, or the device has not yet reported it. */
+  getMaxTextLength({ tag, connection }: Control): number | undefined {
+    if (getProtocolDefinition(connection.protocol).hasStringLength) return tag.stringLength;
+    const value = this.session.getValue(tag.id);
+    return value.quality === 'Good' ? value.maxTextLength : undefined;
+  }
+
   checkEntry(entry: Entry, value: DisplayValue): WriteCheck {
+    const maxLength = this.getMaxTextLength(entry);
+    if (typeof value === 'string' && maxLength !== undefined && value.length > maxLength) {
+      const params = { length: value.length, maxLength };
+      return { isAllowed: false, reason: { key: 'run.entry.textTooLong', params } };
+    }
     return this.session.checkWrite(createWriteRequest(entry, value));
   }
 

@@ -12,6 +12,7 @@ export function TextEntryForm({ entry, commands }: EntrySheetProps): ReactElemen
   const { isPending } = useEntryStatus({ entry, commands });
   const [text, setText] = useState(() => String(commands.getValue(entry.widget)?.value ?? ''));
   const check = commands.checkEntry(entry, text);
+  const maxLength = commands.getMaxTextLength(entry);
   return (
     <>
       <TextField
@@ -21,6 +22,7 @@ export function TextEntryForm({ entry, commands }: EntrySheetProps): ReactElemen
         label={t('run.entry.newText')}
         value={text}
         onChange={setText}
+        help={maxLength ? t('run.entry.textLength', { length: text.length, maxLength }) : undefined}
         error={check.isAllowed ? undefined : formatMessage(check.reason)}
       />
       <Button

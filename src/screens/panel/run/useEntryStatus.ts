@@ -41,7 +41,8 @@ export function useEntryStatus({ entry, commands }: EntrySheetProps): EntryStatu
   const formatValue = useFormatControlValue(entry);
   const value = useTagValue(session, widget.bindings.value);
   const isPending = useObservable(session.observePendingWrite(tag.id));
-  // The block reason follows these three.
+  // The block reason and the text limit follow these.
+  useTagValue(session, tag.id);
   useTagValue(session, widget.bindings.enable);
   useObservable(session.connections);
   useObservable(session.writeBlock);
