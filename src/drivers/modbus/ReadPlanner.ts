@@ -27,6 +27,7 @@ export class ReadPlanner {
   }
 
   isolate(span: Span): void {
+    this.blockStartKeys.add(span.key);
     this.isolatedKeys.add(span.key);
   }
 
@@ -46,13 +47,12 @@ export class ReadPlanner {
     for (; index < spans.length; index += 1) {
       const span = spans[index]!;
       if (span.index > linkedIndex) unlinkedIndex = index;
-      if (this.blockStartKeys.has(span.key) || this.isolatedKeys.has(span.key)) break;
+      if (this.blockStartKeys.has(span.key)) break;
       if (span.start > end && !canSpanGap) break;
-      if (span.start + span.count > endLimit) {
-        return spans.slice(firstIndex, unlinkedIndex ?? index);
-      }
-      end = Math.max(end, span.start + span.count);
-      linkedIndex = Math.max(linkedIndex, span.linkedIndex);
+      const spanEnd = span.start + span.count;
+      if (spanEnd > endLimit) return spans.slice(firstIndex, unlinkedIndex ?? index);
+      if (spanEnd > end) end = spanEnd;
+      if (span.linkedIndex > linkedIndex) linkedIndex = span.linkedIndex;
     }
     return spans.slice(firstIndex, index);
   }
@@ -65,7 +65,7 @@ export class ReadPlanner {
     for (let index = 0; index < block.length; index += 1) {
       const span = block[index]!;
       if (span.start > end && (flags?.indexOf(0, end) ?? end) < span.start) return index;
-      end = Math.max(end, span.start + span.count);
+      if (span.start + span.count > end) end = span.start + span.count;
     }
     return block.length;
   }
