@@ -10,11 +10,12 @@ const resolveNull = async () => null;
 const resolveVoid = async () => undefined;
 const resolveEmpty = async () => [];
 
-export async function createTestServices() {
+export async function createTestServices(overrides: object = {}) {
   const testRuntime = createTestRuntime();
   const { clock, isActive, isOnline, runtime } = testRuntime;
   const i18n = createI18n();
-  // What a panel never uses, such as sockets, cryptography and pickers, is left out.
+  // What a panel never uses, such as sockets, cryptography and pickers, is left out
+  // unless overrides has it.
   const dependencies = {
     clock,
     isActive,
@@ -28,6 +29,7 @@ export async function createTestServices() {
     imageFiles: { list: resolveEmpty },
     haptics: { play: () => undefined },
     billing: { getEntitlement: () => new Promise(() => undefined) },
+    ...overrides,
   } as unknown as AppDependencies;
   const services = { ...(await createAppServices(dependencies, i18n)), runtime };
   return { ...testRuntime, i18n, services };
