@@ -188,6 +188,19 @@ describe('our own CSV', () => {
     expect(tags[0]).toMatchObject({ id: 'power', address: '40002', access: 'Read' });
   });
 
+  test.each([
+    ['gains a factor that the file adds', undefined, 'factor'],
+    ['gets such a factor in place of a deleted one', null, 'factor'],
+    ['loses a deleted factor', null, undefined],
+  ])('a writable tag that %s is Read without acceptance', async (_name, previousId, nextId) => {
+    const setpoint = buildTag({ access: 'ReadWrite', scaleFactorTagId: previousId });
+    const factor = buildTag({ id: 'factor', name: 'Factor', address: 'ir:1' });
+    const exportedTags = [{ ...setpoint, scaleFactorTagId: nextId }, factor];
+    const csv = formatTagCsv(buildConnection({ tags: exportedTags }));
+    const { tags } = await importAll({ 'tags.csv': csv }, buildConnection({ tags: [setpoint] }));
+    expect(tags[0]!.access).toBe('Read');
+  });
+
   test('keeps any text and any scale', async () => {
     const scaleArbitrary = fc
       .double({ noNaN: true, noDefaultInfinity: true })

@@ -15,6 +15,7 @@ import {
 } from './importModel';
 import type { ImportTask } from './ImportTask';
 import { getEntryKey, listRows } from './listRows';
+import { BROKEN_REFERENCE } from './tagdeckCsv';
 
 const PREVIEW_EXPANSION = { maxArrayValueCount: 100, maxExpandedRowCount: 20_000 };
 /** Together, these decide what a write does to the device. */
@@ -93,8 +94,14 @@ function updateFromOwnExport(entry: TagEntry, before: Tag, connection: Connectio
       ? undefined
       : (connection.tags.find(({ name }) => name === scaleFactorName)?.id ?? null);
   const after = { ...createTagFromEntry(entry, before.id, connection), scaleFactorTagId };
+  // A name that no tag has yet may be that of a tag that this import adds.
+  const isFactorChanged =
+    scaleFactorTagId !== before.scaleFactorTagId ||
+    (scaleFactorTagId === null && scaleFactorName !== BROKEN_REFERENCE);
   const isDifferent = (field: keyof Tag): boolean =>
-    (before[field] ?? false) !== (after[field] ?? false);
+    field === 'scaleFactorTagId'
+      ? isFactorChanged
+      : (before[field] ?? false) !== (after[field] ?? false);
   return {
     entry,
     before,

@@ -12,7 +12,7 @@ import { findColumn, readRows, sampleColumn, type Row, type Table } from './tabl
 const PROTOCOL_HEADER = 'Tagdeck protocol';
 const PROTOCOLS: readonly Protocol[] = ['ModbusTcp', 'S7', 'Logix', 'Pccc', 'OpcUa', 'Simulated'];
 /** Stands for a scale factor tag that was deleted. */
-const BROKEN_REFERENCE = '#REF!';
+export const BROKEN_REFERENCE = '#REF!';
 
 type CellKind = 'text' | 'number' | 'flag' | readonly string[];
 
