@@ -201,6 +201,15 @@ describe('our own CSV', () => {
     expect(tags[0]!.access).toBe('Read');
   });
 
+  test('an address that was edited to another namespace loses the old namespace URI', async () => {
+    const tag = buildTag({ address: 'ns=2;s=Run', namespaceUri: 'urn:line1' });
+    const server = buildConnection({ protocol: 'OpcUa', tags: [tag] });
+    const csv = formatTagCsv(server).replace('ns=2', 'ns=3');
+    expect((await importAll({ 'tags.csv': csv }, server)).tags).toMatchObject([
+      { address: 'ns=3;s=Run', namespaceUri: undefined },
+    ]);
+  });
+
   test('keeps any text and any scale', async () => {
     const scaleArbitrary = fc
       .double({ noNaN: true, noDefaultInfinity: true })

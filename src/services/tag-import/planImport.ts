@@ -3,7 +3,7 @@ import type { Connection } from '../../domain/connection';
 import { fitsDataType, isNumericType } from '../../domain/dataType';
 import { tagSchema, type Tag } from '../../domain/tag';
 import { resolveTagAddress } from '../../drivers/registry';
-import { normalizeTag } from '../tags/tagRules';
+import { getNamespaceUriAt, normalizeTag } from '../tags/tagRules';
 import {
   formatSourceName,
   parseSourceName,
@@ -94,6 +94,9 @@ function updateFromOwnExport(entry: TagEntry, before: Tag, connection: Connectio
       ? undefined
       : (connection.tags.find(({ name }) => name === scaleFactorName)?.id ?? null);
   const after = { ...createTagFromEntry(entry, before.id, connection), scaleFactorTagId };
+  if (after.namespaceUri === before.namespaceUri) {
+    after.namespaceUri = getNamespaceUriAt(before, after.address);
+  }
   // A name that no tag has yet may be that of a tag that this import adds.
   const isFactorChanged =
     scaleFactorTagId !== before.scaleFactorTagId ||

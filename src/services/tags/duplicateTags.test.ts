@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildLinkedDocument } from '../../../test/buildLinkedDocument';
+import { buildConnection, buildDocument, buildTag } from '../../../test/documentBuilders';
 import { addConnectionCopy, duplicateTags } from './duplicateTags';
 
 const document = buildLinkedDocument();
@@ -55,6 +56,23 @@ test('a copy on the address of an unselected tag is refused', () => {
   expect(() => duplicate({ addressOffset: 2 }, [speed])).toThrow(
     haveReason('tags.duplicate.addressInUse'),
   );
+});
+
+test.each([
+  ['keeps the namespace URI within its namespace', 'D1', 'D2', 'urn:line1'],
+  ['in another namespace loses the URI, which names the original', 'ns=2', 'ns=3', undefined],
+])('a copy of an OPC UA tag %s', (_name, find, replaceWith, expectedUri) => {
+  const tag = buildTag({ name: 'D1_Run', address: 'ns=2;s=D1.Run', namespaceUri: 'urn:line1' });
+  const server = buildConnection({ protocol: 'OpcUa', tags: [tag] });
+  const options = {
+    name: { find: 'D1', replaceWith: 'D2' },
+    address: { find, replaceWith },
+    addressOffset: 0,
+    copyCount: 1,
+  };
+  const serverDocument = buildDocument({ connections: [server] });
+  const { copies } = duplicateTags(serverDocument, server, [tag], options, randomUUID);
+  expect(copies[0].namespaceUri).toBe(expectedUri);
 });
 
 test('a copy of a connection refers to none of the original tags', () => {

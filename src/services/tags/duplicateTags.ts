@@ -9,6 +9,7 @@ import { remapTagReferences } from '../../domain/references';
 import { tagSchema, type Tag } from '../../domain/tag';
 import type { ProtocolDefinition } from '../../drivers/driver';
 import { getProtocolDefinition } from '../../drivers/registry';
+import { getNamespaceUriAt } from './tagRules';
 
 export interface Replacement {
   find: string;
@@ -59,7 +60,7 @@ function copyWithAlarms(
   const newIds = new Map(tags.map(({ id }) => [id, createId()]));
   const mapTagId = (tagId: string): string => newIds.get(tagId) ?? tagId;
   // An alarm message must say which piece of equipment it is about.
-  const relabel = (message: string): string =>
+  const relabelMessage = (message: string): string =>
     (message.includes(label.find)
       ? replaceText(message, label)
       : `${label.replaceWith}: ${message}`
@@ -72,7 +73,7 @@ function copyWithAlarms(
         ...alarm,
         id: createId(),
         tagId: mapTagId(alarm.tagId),
-        message: relabel(alarm.message).trim() || alarm.message,
+        message: relabelMessage(alarm.message).trim() || alarm.message,
       })),
   };
 }
@@ -103,6 +104,7 @@ function applyDuplication(
     ...tag,
     name,
     address,
+    namespaceUri: getNamespaceUriAt(tag, address),
     description: isDescriptionValid ? description : tag.description,
     sourceName: undefined,
   };

@@ -4,6 +4,7 @@ import { fitsDataType, isNumericType, NUMERIC_TYPES, type DataType } from '../..
 import type { TagEntry } from '../../domain/documentQueries';
 import type { Message } from '../../domain/message';
 import type { Tag } from '../../domain/tag';
+import { parseNodeId } from '../../drivers/opcua/encoding/nodeId';
 import { getProtocolDefinition } from '../../drivers/registry';
 
 export type TagProblems = Partial<Record<keyof Tag, Message>>;
@@ -31,6 +32,16 @@ export function getUsualNoDataValue(dataType: DataType): number | null {
   const { isInteger, byteCount, min, max } = NUMERIC_TYPES[dataType];
   if (!isInteger || byteCount === 8) return null;
   return min < 0 ? min : max;
+}
+
+/**
+ * The namespaceUri of tag once it has newAddress. The URI overrides the index in an address, so in
+ * another namespace it would lead back to the old node.
+ */
+export function getNamespaceUriAt(tag: Tag, newAddress: string): string | undefined {
+  const isSameNamespace =
+    parseNodeId(newAddress)?.namespaceIndex === parseNodeId(tag.address)?.namespaceIndex;
+  return isSameNamespace ? tag.namespaceUri : undefined;
 }
 
 /** Resets the settings that do not apply to the tag's type, protocol or address. */
