@@ -16,6 +16,10 @@ export interface Message {
   params?: Record<string, string | number>;
 }
 
+export function isSameMessage(left: Message | null, right: Message | null): boolean {
+  return left === right || JSON.stringify(left) === JSON.stringify(right);
+}
+
 /** A zod error option whose message is a catalog key, so that a refused field names its rule. */
 export function createRuleError(key: MessageKey): { error: MessageKey } {
   return { error: key };

@@ -1,6 +1,7 @@
 // The connection state machine of one endpoint: connecting, polling, backoff, background, offline.
+import { calculateRetryDelayMs } from '../domain/calculateRetryDelayMs';
 import type { CancelTimer, Clock } from '../domain/clock';
-import { ReasonError, type Message } from '../domain/message';
+import { isSameMessage, ReasonError, type Message } from '../domain/message';
 import { createObservable, type Observable } from '../domain/observable';
 import { toConnectionError } from '../drivers/ConnectionError';
 import type {
@@ -10,26 +11,13 @@ import type {
   DriverTag,
   WriteOutcome,
 } from '../drivers/driver';
-import type { ConnectionStatus } from './connectionStatus';
+import { DISCONNECTED, type ConnectionStatus } from './connectionStatus';
 import { createEmitter } from './createEmitter';
+import { NO_DEMAND, LeaseDemands } from './LeaseDemands';
 import { ScanLoop, type Scan } from './ScanLoop';
-import { isSameMessage } from './TagValueStore';
 import { createRefusal, WriteQueue, type DeviceWrite } from './WriteQueue';
 
 export const CLOSE_GRACE_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
-/** With no tag to read, a scan only checks that the device still answers. */
-const IDLE_POLL_MS = 2000;
-
-export const DISCONNECTED: ConnectionStatus = {
-  state: 'Disconnected',
-  reason: null,
-  retryAtMs: null,
-};
-
-export function calculateRetryDelayMs(failureCount: number): number {
-  return Math.min(1000 * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-}
 
 export interface SupervisorDependencies {
   clock: Clock;
@@ -65,9 +53,8 @@ export class ConnectionSupervisor {
   readonly firstResponses = createEmitter();
   /** The sequence of the scan that started last. A higher one reads the device as it is now. */
   scanSequence = 0;
-  private readonly demands = new Map<Lease, { tags: readonly DriverTag[]; pollMs: number }>();
+  private readonly demands = new LeaseDemands<Lease>();
   private readonly subscriptions: (() => void)[];
-  private tags: readonly DriverTag[] = [];
   private attempt: Attempt | null = null;
   private cancelRetryTimer: CancelTimer | null = null;
   private failureCount = 0;
@@ -98,17 +85,13 @@ export class ConnectionSupervisor {
     const lease: Lease = {
       supervisor: this,
       setTags: (tags, pollMs) => {
-        if (!this.demands.has(lease)) return;
-        this.demands.set(lease, { tags, pollMs });
-        this.mergeTags();
+        if (this.demands.has(lease)) this.demands.set(lease, { tags, pollMs });
       },
       close: () => {
-        if (!this.demands.delete(lease)) return;
-        this.mergeTags();
-        this.reconcile();
+        if (this.demands.delete(lease)) this.reconcile();
       },
     };
-    this.demands.set(lease, { tags: [], pollMs: IDLE_POLL_MS });
+    this.demands.set(lease, NO_DEMAND);
     this.reconcile();
     return lease;
   }
@@ -149,19 +132,6 @@ export class ConnectionSupervisor {
     throw new ReasonError('no open driver that implements browse()', {
       key: driver ? 'runtime.notBrowsable' : 'runtime.value.notConnected',
     });
-  }
-
-  /** Keeps the array while the set is the same, since a driver caches its read plan on it. */
-  private mergeTags(): void {
-    const tagsById = new Map<string, DriverTag>();
-    for (const { tags } of this.demands.values()) tags.forEach((tag) => tagsById.set(tag.id, tag));
-    if (tagsById.size === this.tags.length && this.tags.every(({ id }) => tagsById.has(id))) return;
-    this.tags = [...tagsById.values()];
-  }
-
-  private getPollMs(): number {
-    const polling = [...this.demands.values()].filter(({ tags }) => tags.length > 0);
-    return polling.length > 0 ? Math.min(...polling.map(({ pollMs }) => pollMs)) : IDLE_POLL_MS;
   }
 
   /** Status listeners call back into the supervisor, so publishing is the last step of each path. */
@@ -222,8 +192,8 @@ export class ConnectionSupervisor {
           this.attempt === attempt && (isRelease ? this.canRelease : this.isConnected),
       ),
       scanLoop: new ScanLoop(clock, driver, {
-        getTags: () => this.tags,
-        getPollMs: () => this.getPollMs(),
+        getTags: () => this.demands.tags,
+        getPollMs: () => this.demands.getPollMs(),
         takeSequence: () => (this.scanSequence += 1),
         onFailure,
         onScan: (scan) => {

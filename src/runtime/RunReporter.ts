@@ -1,10 +1,10 @@
 // Turns the status changes of a run's connections into events and stored reports.
 import type { Clock } from '../domain/clock';
+import { isSameMessage } from '../domain/message';
 import type { ConnectionFeed } from './ConnectionFeed';
 import type { ConnectionReports } from './ConnectionReports';
 import type { ConnectionReport } from './connectionStatus';
 import type { ConnectionEvent } from './runtimeSession';
-import { isSameMessage } from './TagValueStore';
 
 type Outcome = Pick<ConnectionReport, 'state' | 'reason'>;
 

@@ -1,5 +1,5 @@
 // The live values of one run or preview.
-import type { Message } from '../domain/message';
+import { isSameMessage } from '../domain/message';
 import type { RawValue } from '../drivers/driver';
 import { createEmitter } from './createEmitter';
 import { createBadValue } from './interpretReadResult';
@@ -15,10 +15,6 @@ export const UNREAD: TagReading = {
   value: createBadValue({ key: 'runtime.value.notRead' }),
   rawValue: null,
 };
-
-export function isSameMessage(left: Message | null, right: Message | null): boolean {
-  return left === right || JSON.stringify(left) === JSON.stringify(right);
-}
 
 function isSameValue(left: TagValue, right: TagValue): boolean {
   if (left.quality === 'Good' && right.quality === 'Good') {

@@ -12,6 +12,12 @@ export interface ConnectionStatus {
   retryAtMs: number | null;
 }
 
+export const DISCONNECTED: ConnectionStatus = {
+  state: 'Disconnected',
+  reason: null,
+  retryAtMs: null,
+};
+
 export interface SessionConnection extends ConnectionStatus {
   connectionId: string;
   name: string;

@@ -1,7 +1,7 @@
 // The server's WebSocket, reopened with backoff until it is unsubscribed.
+import { calculateRetryDelayMs } from '../../domain/calculateRetryDelayMs';
 import type { CancelTimer, Clock } from '../../domain/clock';
 import { parseJson } from '../../domain/parseJson';
-import { calculateRetryDelayMs } from '../../runtime/ConnectionSupervisor';
 import type { Schemas } from './ApiError';
 
 /** The server sends a heartbeat after 25 s of silence. */

@@ -1,7 +1,7 @@
 // Decides when to sync: on server events, after edits, when a project is closed, after an outage.
+import { calculateRetryDelayMs } from '../../domain/calculateRetryDelayMs';
 import type { CancelTimer, Clock } from '../../domain/clock';
 import type { Observable } from '../../domain/observable';
-import { calculateRetryDelayMs } from '../../runtime/ConnectionSupervisor';
 import type { ProjectsStore } from '../../stores/ProjectsStore';
 import type { ProjectUsage } from '../acceptance/ProjectUsage';
 import { subscribeToEvents } from '../api/subscribeToEvents';
