@@ -20,7 +20,7 @@ interface Entry<Response> {
   reject(error: Error): void;
 }
 
-type PriorityOptions = Pick<RequestOptions, 'write' | 'isPriority'>;
+export type PriorityOptions = Pick<RequestOptions, 'write' | 'isPriority'>;
 
 function getRank({ write, isPriority }: PriorityOptions): number {
   if (write?.isUrgent) return 0;

@@ -117,6 +117,11 @@ export function swapBytePairs(bytes: Uint8Array): Uint8Array {
   return bytes.map((_, index) => bytes[index ^ 1] ?? 0);
 }
 
+/** Takes the same time wherever the first difference is, so it can compare signatures. */
 export function areBytesEqual(left: Uint8Array, right: Uint8Array): boolean {
-  return left.length === right.length && left.every((byte, index) => byte === right[index]);
+  let difference = left.length ^ right.length;
+  for (let index = 0; index < left.length; index += 1) {
+    difference |= left[index]! ^ (right[index] ?? 0);
+  }
+  return difference === 0;
 }

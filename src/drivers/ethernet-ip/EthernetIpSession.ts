@@ -8,7 +8,7 @@ import {
 } from '../ConnectionError';
 import { DEFAULT_TIMEOUT_MS, type NetworkDependencies } from '../driver';
 import { FramedSocket } from '../FramedSocket';
-import { RequestQueue, type RequestOptions } from '../RequestQueue';
+import { RequestQueue, type PriorityOptions } from '../RequestQueue';
 import type { TcpEndpoint } from '../transport';
 import { formatCode } from './cipStatus';
 import {
@@ -22,8 +22,6 @@ import {
   encodeFrame,
   encodeUnconnectedPayload,
 } from './encapsulation';
-
-export type SendOptions = Pick<RequestOptions, 'write' | 'isPriority'>;
 
 export interface SessionListener {
   onFailure(error: ConnectionError): void;
@@ -71,7 +69,7 @@ export class EthernetIpSession {
   /** encodeMessage receives a 16-bit number that differs for every request. */
   sendUnconnected(
     encodeMessage: (transactionId: number) => Uint8Array,
-    options?: SendOptions,
+    options?: PriorityOptions,
   ): Promise<Uint8Array> {
     const encodePayload = (id: number): Uint8Array => encodeUnconnectedPayload(encodeMessage(id));
     return this.request(Command.sendRrData, encodePayload, options);
@@ -80,7 +78,7 @@ export class EthernetIpSession {
   sendConnected(
     connectionId: number,
     message: Uint8Array,
-    options?: SendOptions,
+    options?: PriorityOptions,
   ): Promise<Uint8Array> {
     const send = (): number => {
       this.sequence = (this.sequence + 1) & 0xffff;
@@ -125,7 +123,7 @@ export class EthernetIpSession {
   private request(
     command: number,
     encodePayload: (transactionId: number) => Uint8Array,
-    options?: SendOptions,
+    options?: PriorityOptions,
   ): Promise<Uint8Array> {
     const send = (): number => {
       // RegisterSession has context 0, so CIP transactions count from 1.

@@ -1,14 +1,8 @@
 // A tag's value to and from its registers, in the tag's byte order.
 import { isNumericType, type ByteOrder, type NumericDataType } from '../../domain/dataType';
-import { ReasonError } from '../../domain/message';
-import {
-  decodeLatin1,
-  decodeNumber,
-  encodeLatin1,
-  encodeNumber,
-  swapBytePairs,
-} from '../binary/valueCodec';
+import { decodeLatin1, decodeNumber, encodeNumber, swapBytePairs } from '../binary/valueCodec';
 import type { DriverTag, RawValue } from '../driver';
+import { encodeText } from '../encodeText';
 
 function hasSwappedBytes(byteOrder: ByteOrder): boolean {
   return byteOrder === 'BADC' || byteOrder === 'DCBA';
@@ -56,15 +50,7 @@ export function encodeTextRegisters(
   maxLength: number,
   byteOrder: ByteOrder,
 ): Uint8Array {
-  if (text.length > maxLength) {
-    throw new ReasonError(`text length must be in 0..${maxLength}, received ${text.length}`, {
-      key: 'modbus.textTooLong',
-      params: { maxLength },
-    });
-  }
-  const characters = encodeLatin1(text);
-  if (!characters) throw new ReasonError('text is not Latin-1', { key: 'modbus.textCharacters' });
   const bytes = new Uint8Array(Math.ceil(maxLength / 2) * 2);
-  bytes.set(characters);
+  bytes.set(encodeText(text, maxLength, 'modbus'));
   return reorderText(bytes, byteOrder);
 }

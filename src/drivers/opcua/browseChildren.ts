@@ -1,6 +1,6 @@
 // Lists the children of a node for the tag browser, with the type and access of each variable.
 import { ReasonError } from '../../domain/message';
-import { MAX_TAG_NAME_LENGTH } from '../../domain/tag';
+import { MAX_DESCRIPTION_LENGTH, MAX_TAG_NAME_LENGTH } from '../../domain/tag';
 import type { BrowseNode } from '../driver';
 import type { SecureChannel } from './channel/SecureChannel';
 import { formatNodeId, type NodeId } from './encoding/nodeId';
@@ -17,7 +17,6 @@ import { getDeclaredTypeId, getTypeName, resolveTagNode } from './tagValues';
 
 const OBJECTS_FOLDER_ADDRESS = 'i=85';
 const WRITE_ACCESS_FLAG = 0x02;
-const MAX_DESCRIPTION_LENGTH = 500;
 /** Small reads let scans and a cancellation take their turn. */
 const MAX_ATTRIBUTES_PER_READ = 1000;
 

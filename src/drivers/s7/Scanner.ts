@@ -4,6 +4,7 @@ import type { Message } from '../../domain/message';
 import { concatBytes } from '../binary/ByteWriter';
 import { areBytesEqual, decodeLatin1, decodeNumber, getBit } from '../binary/valueCodec';
 import type { DriverTag, ReadBatch, ReadResult } from '../driver';
+import { groupByScaleFactor } from '../groupByScaleFactor';
 import { locateValue, STRING_HEADER_LENGTH, type S7Location } from './address';
 import { getMaxItemLength, planReads, type ReadRequest, type Span } from './planReads';
 import { RangeReader, type SpanResult } from './RangeReader';
@@ -36,16 +37,6 @@ function createLayout(tags: readonly DriverTag[]): Layout {
   return layout;
 }
 
-/** A scale factor and the values that use it form one group; any other span is alone. */
-function groupByFactor(spans: readonly TagSpan[]): TagSpan[][] {
-  const groups = new Map<string, TagSpan[]>();
-  for (const span of spans) {
-    const key = span.tag.scaleFactorTagId ?? span.tag.id;
-    groups.set(key, [...(groups.get(key) ?? []), span]);
-  }
-  return [...groups.values()];
-}
-
 /** Returns null for a text that is longer than what was read of it. */
 function decodeSpan({ tag, bitIndex }: TagSpan, bytes: SpanResult): ReadResult | null {
   if ('key' in bytes) return { quality: 'Bad', reason: bytes };
@@ -70,7 +61,10 @@ export class Scanner {
     if (this.layout.tags !== tags) this.layout = createLayout(tags);
     const { layout, session } = this;
     const reader = new RangeReader(session);
-    layout.requests ??= planReads(groupByFactor(layout.spans), session.pduSize);
+    layout.requests ??= planReads(
+      groupByScaleFactor(layout.spans, ({ tag }) => [tag]),
+      session.pduSize,
+    );
     if (layout.spans.length > 0) await reader.readPlan(layout.requests);
     else await reader.readSpans([PRESENCE_CHECK]);
 

@@ -1,6 +1,5 @@
 // The S7 STRING layout: capacity, current length, then one byte per character.
-import { ReasonError } from '../../domain/message';
-import { encodeLatin1 } from '../binary/valueCodec';
+import { encodeText } from '../encodeText';
 import { MAX_STRING_CAPACITY } from './address';
 
 export interface StringHeader {
@@ -16,13 +15,6 @@ export function decodeStringHeader([capacity = 0, length = 0]: Uint8Array): Stri
 
 /** Returns the bytes from the current length on. The capacity before them is never written. */
 export function encodeStringBody(text: string, maxLength: number): Uint8Array {
-  if (text.length > maxLength) {
-    throw new ReasonError(`text length must be in 0..${maxLength}, received ${text.length}`, {
-      key: 's7.textTooLong',
-      params: { maxLength },
-    });
-  }
-  const characters = encodeLatin1(text);
-  if (!characters) throw new ReasonError('text is not Latin-1', { key: 's7.textCharacters' });
+  const characters = encodeText(text, maxLength, 's7');
   return Uint8Array.of(characters.length, ...characters);
 }

@@ -1,13 +1,15 @@
 // Expands entries into a flat list, checks each tag, and keeps rows of equal name apart.
 import type { Protocol } from '../../domain/connection';
 import type { Message, MessageKey } from '../../domain/message';
-import { MAX_TAG_NAME_LENGTH, tagSchema } from '../../domain/tag';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_TAG_NAME_LENGTH,
+  MAX_UNIT_LENGTH,
+  tagSchema,
+} from '../../domain/tag';
 import { resolveTagAddress } from '../../drivers/registry';
 import { formatSourceName, type GroupEntry, type ImportEntry, type TagEntry } from './importModel';
 import type { ImportTask } from './ImportTask';
-
-const MAX_UNIT_LENGTH = 20;
-const MAX_DESCRIPTION_LENGTH = 500;
 
 export interface ExpansionRules {
   /** An array with more values stays closed. */

@@ -3,7 +3,6 @@ import type { DataType } from '../../domain/dataType';
 import type { Message } from '../../domain/message';
 import type { GroupEntry, ImportEntry, Origin, TagDraft } from './importModel';
 
-export const MAX_NESTING_DEPTH = 32;
 /** A longer array is split into ranges, so that opening a group lists at most this many rows. */
 const MAX_RANGE_LENGTH = 1000;
 

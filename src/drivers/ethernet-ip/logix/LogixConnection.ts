@@ -11,6 +11,7 @@ import {
   toConnectionError,
 } from '../../ConnectionError';
 import type { DriverListener, NetworkDependencies } from '../../driver';
+import type { PriorityOptions } from '../../RequestQueue';
 import {
   decodeReply,
   encodeObjectPath,
@@ -20,7 +21,7 @@ import {
   type CipReply,
 } from '../cipMessage';
 import { createSessionError, Status } from '../cipStatus';
-import { EthernetIpSession, type SendOptions } from '../EthernetIpSession';
+import { EthernetIpSession } from '../EthernetIpSession';
 import {
   createConnectionRequest,
   encodeForwardClose,
@@ -102,7 +103,7 @@ export class LogixConnection {
   }
 
   /** Rejects with a ConnectionError if the controller has dropped the connection. */
-  async send(message: Uint8Array, options?: SendOptions): Promise<CipReply> {
+  async send(message: Uint8Array, options?: PriorityOptions): Promise<CipReply> {
     if (this.connectionId === null) throw createClosedError('send() before Forward Open');
     if (message.length > this.maxMessageLength) {
       throw new ReasonError(`message length ${message.length} exceeds ${this.maxMessageLength}`, {

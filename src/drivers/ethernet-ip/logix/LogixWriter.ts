@@ -4,9 +4,9 @@ import { ReasonError } from '../../../domain/message';
 import { ByteWriter } from '../../binary/ByteWriter';
 import { encodeNumber } from '../../binary/valueCodec';
 import type { DriverTag, RawValue, WriteOptions, WriteOutcome } from '../../driver';
+import { encodeText } from '../../encodeText';
 import { assertValueFits } from '../../performWrite';
 import { describeStatus, Status } from '../cipStatus';
-import { encodeText } from '../encodeText';
 import {
   DINT_CODE,
   getByteCount,
@@ -45,10 +45,13 @@ function encodeValue(type: TagType, value: RawValue): Uint8Array {
   if (typeof value === 'boolean') return Uint8Array.of(value ? 0xff : 0);
   if (typeof value === 'string') {
     if (type.code === SHORT_STRING_CODE) {
-      return Uint8Array.of(value.length, ...encodeText(value, MAX_SHORT_STRING_LENGTH));
+      return Uint8Array.of(
+        value.length,
+        ...encodeText(value, MAX_SHORT_STRING_LENGTH, 'ethernetIp'),
+      );
     }
     const writer = new ByteWriter('little').writeUint32(value.length);
-    writer.writeBytes(encodeText(value, STRING_CAPACITY));
+    writer.writeBytes(encodeText(value, STRING_CAPACITY, 'ethernetIp'));
     return writer.writeZeros(STRING_BYTE_COUNT - writer.length).toBytes();
   }
   const { name, dataType } = getValueType(type) as { name: string; dataType: NumericDataType };
@@ -143,7 +146,10 @@ export class LogixWriter {
       type.byteCount - LEN_BYTE_COUNT,
       this.connection.maxMessageLength - encodeData(new Uint8Array(0)).length,
     );
-    const dataOutcome = await this.sendWrite(encodeData(encodeText(text, maxLength)), write);
+    const dataOutcome = await this.sendWrite(
+      encodeData(encodeText(text, maxLength, 'ethernetIp')),
+      write,
+    );
     if (dataOutcome.result !== 'Confirmed') return dataOutcome;
     // DATA has changed: LEN must follow whatever the guards now say, and its refusal is not clean.
     const lengthOutcome = await this.sendWrite(lengthMessage, { isUrgent: write.isUrgent });

@@ -1,7 +1,7 @@
 // Merges array elements into ranges, and packs the reads into as few messages as fit.
 import type { DriverTag } from '../../driver';
+import { groupByScaleFactor } from '../../groupByScaleFactor';
 import { bisectRange, mergeRanges, type AddressRange, type MergedRange } from '../../mergeRanges';
-import { groupByScaleFactor } from '../groupByScaleFactor';
 import { getByteCount, SHORT_STRING_CODE, STRUCTURE_CODE } from './controllerTypes';
 import {
   getElementIndex,

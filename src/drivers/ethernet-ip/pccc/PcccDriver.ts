@@ -14,8 +14,9 @@ import type {
   WriteOutcome,
 } from '../../driver';
 import { performWrite } from '../../performWrite';
+import type { PriorityOptions } from '../../RequestQueue';
 import { createRandomId, encodeRoute, encodeUnconnectedSend } from '../cipMessage';
-import { EthernetIpSession, type SendOptions } from '../EthernetIpSession';
+import { EthernetIpSession } from '../EthernetIpSession';
 import { parsePcccAddress } from './pcccAddress';
 import {
   decodePcccReply,
@@ -87,7 +88,7 @@ export class PcccDriver implements Driver {
     this.session.close();
   }
 
-  private async sendCommand(command: Uint8Array, options?: SendOptions): Promise<PcccReply> {
+  private async sendCommand(command: Uint8Array, options?: PriorityOptions): Promise<PcccReply> {
     const encodeMessage = (transactionId: number): Uint8Array => {
       const message = encodeExecutePccc(command, this.serialNumber, transactionId);
       return this.route.length === 0 ? message : encodeUnconnectedSend(message, this.route);

@@ -10,8 +10,8 @@ import {
   swapBytePairs,
 } from '../../binary/valueCodec';
 import type { RawValue, ReadResult } from '../../driver';
+import { encodeText } from '../../encodeText';
 import { assertValueFits } from '../../performWrite';
-import { encodeText } from '../encodeText';
 import { getReadOnlyReason, type PcccAddress } from './pcccAddress';
 import { PcccFunction, startCommand } from './pcccMessage';
 
@@ -41,7 +41,7 @@ export function decodeValue(
 
 function encodeString(text: string): Uint8Array {
   const characters = new Uint8Array(MAX_STRING_LENGTH);
-  characters.set(encodeText(text, MAX_STRING_LENGTH));
+  characters.set(encodeText(text, MAX_STRING_LENGTH, 'ethernetIp'));
   const writer = new ByteWriter('little').writeUint16(text.length);
   return writer.writeBytes(swapBytePairs(characters)).toBytes();
 }

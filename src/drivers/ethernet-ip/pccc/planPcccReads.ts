@@ -1,7 +1,7 @@
 // Merges the tags of each data file into as few reads as the data limit allows.
 import type { DriverTag, ReadResult } from '../../driver';
+import { groupByScaleFactor } from '../../groupByScaleFactor';
 import { bisectRange, mergeRanges, type AddressRange, type MergedRange } from '../../mergeRanges';
-import { groupByScaleFactor } from '../groupByScaleFactor';
 import { FILE_TYPES, isIoFile } from './fileTypes';
 import { parsePcccAddress, type PcccAddress } from './pcccAddress';
 import { PcccFunction, startCommand } from './pcccMessage';

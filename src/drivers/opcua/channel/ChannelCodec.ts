@@ -1,12 +1,13 @@
 // The keys and counters of a secure channel: messages to chunks and back. No I/O.
 import { SECURITY_MODES, type SecurityMode } from '../../../domain/params/opcUaParams';
+import { areBytesEqual } from '../../binary/valueCodec';
 import { createProtocolError } from '../../ConnectionError';
 import type { ServiceRequest } from '../encoding/serviceMessage';
 import { UaReader } from '../encoding/UaReader';
 import { UaWriter } from '../encoding/UaWriter';
 import { decodeHex } from '../encoding/hex';
 import { getLeafCertificate, type Certificate, type Identity } from '../security/certificate';
-import { areBytesEqual, type CryptoProvider } from '../security/cryptoProvider';
+import type { CryptoProvider } from '../security/cryptoProvider';
 import { assertFreshNonce, createIntegrityError } from '../security/integrity';
 import {
   deriveKeys,

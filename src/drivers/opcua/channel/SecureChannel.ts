@@ -2,7 +2,7 @@
 import type { CancelTimer } from '../../../domain/clock';
 import { ConnectionError, createClosedError, toConnectionError } from '../../ConnectionError';
 import { DEFAULT_TIMEOUT_MS, type NetworkDependencies } from '../../driver';
-import { RequestQueue, type RequestOptions } from '../../RequestQueue';
+import { RequestQueue, type PriorityOptions } from '../../RequestQueue';
 import type { NodeId } from '../encoding/nodeId';
 import { decodeResponse, encodeRequest, type ServiceRequest } from '../encoding/serviceMessage';
 import { BAD_REQUEST_TOO_LARGE, getStatusClass, StatusError } from '../encoding/statusCode';
@@ -23,8 +23,6 @@ const MAX_REQUEST_HEADER_LENGTH = 256;
 
 const CLOSE_CHANNEL_REQUEST = { typeId: 452, body: new Uint8Array(0), readResult: () => null };
 const CLOSE_SESSION_REQUEST = { typeId: 473, body: Uint8Array.of(1), readResult: () => null };
-
-export type SendOptions = Pick<RequestOptions, 'write' | 'isPriority'>;
 
 export class SecureChannel {
   /** Set once a session exists. The channel then ends that session before it closes. */
@@ -70,7 +68,10 @@ export class SecureChannel {
   }
 
   /** Rejects with a StatusError if only this request failed, else with a ConnectionError. */
-  async send<Result>(request: ServiceRequest<Result>, options: SendOptions = {}): Promise<Result> {
+  async send<Result>(
+    request: ServiceRequest<Result>,
+    options: PriorityOptions = {},
+  ): Promise<Result> {
     const { maxChunkLength, maxChunkCount, maxMessageLength } = this.limits;
     const chunkedLength = maxChunkCount * this.codec.getMaxBodyLength(maxChunkLength);
     const maxLength = Math.min(maxMessageLength, chunkedLength) - MAX_REQUEST_HEADER_LENGTH;
@@ -96,7 +97,7 @@ export class SecureChannel {
   private async enqueue<Result>(
     messageType: MessageType,
     request: ServiceRequest<Result>,
-    options: SendOptions,
+    options: PriorityOptions,
   ): Promise<Result> {
     const send = (): number => this.transmit(messageType, request);
     const result = await this.queue.enqueue({ ...options, send });

@@ -1,7 +1,8 @@
 // Pads, signs and encrypts a chunk, and the reverse. No I/O and no state.
 import { concatBytes } from '../../binary/ByteWriter';
+import { areBytesEqual } from '../../binary/valueCodec';
 import type { Certificate, Identity } from '../security/certificate';
-import { areBytesEqual, type CryptoProvider } from '../security/cryptoProvider';
+import type { CryptoProvider } from '../security/cryptoProvider';
 import { createIntegrityError } from '../security/integrity';
 import {
   AES_BLOCK_LENGTH,

@@ -30,12 +30,3 @@ export interface CryptoProvider {
   /** Does not block the JavaScript thread. */
   generateRsaKeyPair(bitCount: number): Promise<{ publicKeyPem: string; privateKeyPem: string }>;
 }
-
-/** Takes the same time wherever the first difference is, so it can compare signatures. */
-export function areBytesEqual(left: Uint8Array, right: Uint8Array): boolean {
-  let difference = left.length ^ right.length;
-  for (let index = 0; index < left.length; index += 1) {
-    difference |= left[index]! ^ (right[index] ?? 0);
-  }
-  return difference === 0;
-}

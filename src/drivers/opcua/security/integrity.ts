@@ -1,6 +1,6 @@
 // Failures of the checks that show whether a message really came from the server.
+import { areBytesEqual } from '../../binary/valueCodec';
 import { ConnectionError } from '../../ConnectionError';
-import { areBytesEqual } from './cryptoProvider';
 import { NONCE_LENGTH } from './securityPolicy';
 
 export function createIntegrityError(message: string, options?: ErrorOptions): ConnectionError {

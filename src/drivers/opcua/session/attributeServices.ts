@@ -1,7 +1,8 @@
 // The Read and Write services.
 import { createProtocolError } from '../../ConnectionError';
 import type { RawValue } from '../../driver';
-import type { SecureChannel, SendOptions } from '../channel/SecureChannel';
+import type { PriorityOptions } from '../../RequestQueue';
+import type { SecureChannel } from '../channel/SecureChannel';
 import type { NodeId } from '../encoding/nodeId';
 import type { ServiceRequest } from '../encoding/serviceMessage';
 import { getStatusClass, StatusError } from '../encoding/statusCode';
@@ -88,7 +89,7 @@ export class ReadPlan {
   /** Returns one DataValue per attribute. Rejects only with a ConnectionError. */
   async execute(
     channel: SecureChannel,
-    options?: SendOptions,
+    options?: PriorityOptions,
   ): Promise<{ dataValues: DataValue[]; requestCount: number }> {
     let requestCount = 0;
     const readSteps = async (steps: readonly ReadStep[]): Promise<DataValue[]> =>

@@ -1,11 +1,11 @@
 // CreateSession and ActivateSession, with the checks of the server's identity.
 import { concatBytes } from '../../binary/ByteWriter';
+import { areBytesEqual } from '../../binary/valueCodec';
 import type { SecureChannel } from '../channel/SecureChannel';
 import type { NodeId } from '../encoding/nodeId';
 import type { UaReader } from '../encoding/UaReader';
 import { UaWriter } from '../encoding/UaWriter';
 import { getLeafCertificate, type Certificate } from '../security/certificate';
-import { areBytesEqual } from '../security/cryptoProvider';
 import { assertFreshNonce, createIntegrityError } from '../security/integrity';
 import { MAX_MESSAGE_LENGTH } from '../transport/UaConnection';
 import { createGetEndpointsRequest, readEndpoints, type Endpoint } from './endpoints';

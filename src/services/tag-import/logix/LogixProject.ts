@@ -2,13 +2,13 @@
 import type { Message } from '../../../domain/message';
 import { ATOMIC_TYPES } from '../../../drivers/ethernet-ip/logix/controllerTypes';
 import { PROGRAM_PREFIX } from '../../../drivers/ethernet-ip/logix/logixAddress';
-import { createRefusal, type ImportEntry } from '../importModel';
+import type { ImportEntry } from '../importModel';
+import { assertCanOpenType, MAX_NESTING_DEPTH } from '../typeNesting';
 import {
   createArrayType,
   createStructType,
   createUnsupportedType,
   createVariableEntry,
-  MAX_NESTING_DEPTH,
   type VariableType,
 } from '../variableType';
 
@@ -105,15 +105,7 @@ export class LogixProject {
     const userType = this.userTypes.get(key);
     if (!userType) return createUnsupportedType({ key: this.unknownTypeKey, params: { typeName } });
     if (userType === 'string') return { kind: 'value', dataType: 'String' };
-    if (this.openTypeNames.includes(key)) {
-      throw createRefusal({ key: 'tagImport.refusal.recursiveType', params: { typeName } });
-    }
-    if (this.openTypeNames.length >= MAX_NESTING_DEPTH) {
-      throw createRefusal({
-        key: 'tagImport.refusal.nesting',
-        params: { limit: MAX_NESTING_DEPTH },
-      });
-    }
+    assertCanOpenType(typeName, this.openTypeNames);
     this.openTypeNames.push(key);
     const type = createStructType(
       userType.map((member) => ({

@@ -1,12 +1,11 @@
 // Computes the offsets of a block with standard access. It never guesses a size.
 import type { Message } from '../../../domain/message';
-import { createRefusal } from '../importModel';
+import { assertCanOpenType } from '../typeNesting';
 import {
   countElements,
   createArrayType,
   createStructType,
   createUnsupportedType,
-  MAX_NESTING_DEPTH,
   type Dimension,
   type VariableType,
 } from '../variableType';
@@ -78,15 +77,7 @@ export class BlockLayout {
     if (!declaration) {
       return createUnknownLayout({ key: 'tagImport.skip.unknownSize', params: { typeName } });
     }
-    if (this.openTypeNames.includes(key)) {
-      throw createRefusal({ key: 'tagImport.refusal.recursiveType', params: { typeName } });
-    }
-    if (this.openTypeNames.length >= MAX_NESTING_DEPTH) {
-      throw createRefusal({
-        key: 'tagImport.refusal.nesting',
-        params: { limit: MAX_NESTING_DEPTH },
-      });
-    }
+    assertCanOpenType(typeName, this.openTypeNames);
     this.openTypeNames.push(key);
     const layout = this.layouts.get(key) ?? this.layoutType(declaration);
     this.openTypeNames.pop();

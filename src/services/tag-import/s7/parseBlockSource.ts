@@ -1,7 +1,6 @@
 // Parses the declarations of data blocks and PLC data types in a .db, .udt, .scl or .awl source.
-import { createRefusal } from '../importModel';
 import type { ImportTask } from '../ImportTask';
-import { MAX_NESTING_DEPTH } from '../variableType';
+import { assertNestingDepth } from '../typeNesting';
 import { SourceScanner } from './SourceScanner';
 
 export interface MemberDeclaration {
@@ -83,12 +82,7 @@ class BlockParser {
   /** The comment of a structure or a STEP 7 array stands inside its type. */
   private async parseType(depth: number): Promise<{ type: TypeDeclaration; comment: string }> {
     const { scanner } = this;
-    if (depth > MAX_NESTING_DEPTH) {
-      throw createRefusal({
-        key: 'tagImport.refusal.nesting',
-        params: { limit: MAX_NESTING_DEPTH },
-      });
-    }
+    assertNestingDepth(depth);
     if (scanner.acceptKeyword('STRUCT')) {
       const comment = scanner.trailingComment;
       const members = await this.parseMembers('END_STRUCT', depth);

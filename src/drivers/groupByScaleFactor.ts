@@ -1,5 +1,5 @@
 // A value and its scale factor must come from one request, or a change between two reads skews it.
-import type { DriverTag } from '../driver';
+import type { DriverTag } from './driver';
 
 /** Groups the items whose tags are linked by scaleFactorTagId. Any other item is a group of one. */
 export function groupByScaleFactor<Item>(
