@@ -24,7 +24,7 @@ export function readFixture(name: string): Buffer {
   return readFileSync(`src/services/tag-import/fixtures/${name}`);
 }
 
-export function createPickedFiles(contents: FileContents): PickedFile[] {
+function createPickedFiles(contents: FileContents): PickedFile[] {
   return Object.entries(contents).map(([name, content]) => {
     const bytes = typeof content === 'string' ? strToU8(content) : content;
     return { name, byteCount: bytes.length, readBytes: async () => bytes };

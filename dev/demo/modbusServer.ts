@@ -63,7 +63,7 @@ function updateSensors(tables: DemoModbusTables, seconds: number): void {
 
 function advanceProcess(tables: DemoModbusTables, seconds: number): void {
   const { holdingRegisters, coils } = tables;
-  const approach = (address: number, target: number): void => {
+  const moveTowardTarget = (address: number, target: number): void => {
     const value = holdingRegisters[address]!;
     const step = Math.max(-8, Math.min(8, Math.round(target - value)));
     holdingRegisters[address] = Math.max(0, Math.min(1000, value + step));
@@ -71,8 +71,8 @@ function advanceProcess(tables: DemoModbusTables, seconds: number): void {
   const ripple = 12 * Math.sin(seconds / 2);
   const level = coils[COIL.pump] ? holdingRegisters[HOLDING.levelSetpoint]! : 50;
   const temperature = coils[COIL.heater] ? holdingRegisters[HOLDING.temperatureSetpoint]! : 215;
-  approach(HOLDING.level, level + ripple);
-  approach(HOLDING.temperature, temperature + ripple / 3);
+  moveTowardTarget(HOLDING.level, level + ripple);
+  moveTowardTarget(HOLDING.temperature, temperature + ripple / 3);
   updateSensors(tables, seconds);
 }
 

@@ -30,17 +30,17 @@ function waitForNextScan(session: RuntimeSession): Promise<number | Message> {
   return new Promise((resolve) => {
     const subscriptions = [
       session.subscribeToScans(({ startedAtMs, durationMs }) => {
-        if (startedAtMs >= requestedAtMs) finish(durationMs);
+        if (startedAtMs >= requestedAtMs) finishWait(durationMs);
       }),
       session.connections.subscribe(checkStatus),
     ];
-    function finish(result: number | Message): void {
+    function finishWait(result: number | Message): void {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       resolve(result);
     }
     function checkStatus(): void {
       const reason = session.connections.get()[0]?.reason;
-      if (reason) finish(reason);
+      if (reason) finishWait(reason);
     }
     checkStatus();
   });
@@ -48,16 +48,16 @@ function waitForNextScan(session: RuntimeSession): Promise<number | Message> {
 
 export async function runScan(input: unknown): Promise<ProbeResult> {
   const i18n = createI18n();
-  const translate = (message: Message): string => formatMessage(i18n, message);
+  const translateMessage = (message: Message): string => formatMessage(i18n, message);
   const describeReason = (owner: object): { reason?: string } =>
-    'reason' in owner ? { reason: translate(owner.reason as Message) } : {};
-  const request = parseScanRequest(input, translate);
+    'reason' in owner ? { reason: translateMessage(owner.reason as Message) } : {};
+  const request = parseScanRequest(input, translateMessage);
   const { connection, tagIdsByName } = request;
 
   const runtime = createNodeRuntime(request);
   if (connection.tags.length === 0) {
     const { state, reason, scan } = await runtime.testConnection('probe', connection);
-    const error = state === 'Connected' ? null : translate(reason!);
+    const error = state === 'Connected' ? null : translateMessage(reason!);
     const scanDurationsMs = scan ? [roundHalfAwayFromZero(scan.durationMs, 1)] : [];
     return { exitCode: error ? 1 : 0, output: { error, values: {}, writes: [], scanDurationsMs } };
   }
@@ -66,22 +66,22 @@ export async function runScan(input: unknown): Promise<ProbeResult> {
   session.watchTags([...tagIdsByName.values()]);
   const scanDurationsMs: number[] = [];
   const writes: object[] = [];
-  async function scan(scanCount: number): Promise<string | null> {
+  async function runScans(scanCount: number): Promise<string | null> {
     for (let index = 0; index < scanCount; index += 1) {
       const result = await waitForNextScan(session);
-      if (typeof result !== 'number') return translate(result);
+      if (typeof result !== 'number') return translateMessage(result);
       scanDurationsMs.push(roundHalfAwayFromZero(result, 1));
     }
     return null;
   }
 
-  let error = await scan(request.scanCount);
+  let error = await runScans(request.scanCount);
   if (!error && request.writes.length > 0) {
     for (const { tagName, value } of request.writes) {
       const outcome = await session.writeTag({ tagId: tagIdsByName.get(tagName)!, value });
       writes.push({ tagName, result: outcome.result, ...describeReason(outcome) });
     }
-    error = await scan(1);
+    error = await runScans(1);
   }
   const values = Object.fromEntries(
     [...tagIdsByName].map(([name, tagId]) => {

@@ -114,14 +114,14 @@ test('copies an alarm to the matched tag once', () => {
     condition: 'off',
     message: 'P101 stopped',
   });
-  const copy = (alarms) =>
+  const copyRetargetedAlarms = (alarms) =>
     copyAlarms(
       alarms,
       new Map([['P101_Run', 'P102_Run']]),
       (text) => replaceInLabel(text, defaultRule),
       () => 'new',
     );
-  const copies = copy([alarm]);
+  const copies = copyRetargetedAlarms([alarm]);
   expect(copies).toEqual([{ ...alarm, id: 'new', tagId: 'P102_Run', message: 'P102 stopped' }]);
-  expect(copy([alarm, ...copies])).toEqual([]);
+  expect(copyRetargetedAlarms([alarm, ...copies])).toEqual([]);
 });

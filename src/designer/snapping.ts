@@ -23,10 +23,10 @@ export function listAnchors(rect: Rect, axis: Axis): number[] {
 
 export function collectSnapTargets(rects: readonly Rect[], panel: PanelSize): SnapTargets {
   const allRects = [...rects, { x: 0, y: 0, w: panel.width, h: panel.height }];
-  const collect = (axis: Axis): number[] => [
+  const collectAnchors = (axis: Axis): number[] => [
     ...new Set(allRects.flatMap((rect) => listAnchors(rect, axis))),
   ];
-  return { x: collect('x'), y: collect('y') };
+  return { x: collectAnchors('x'), y: collectAnchors('y') };
 }
 
 export function snapToGrid(value: number): number {

@@ -16,20 +16,23 @@ export function reassignIds(
   assignId: (oldId: string) => string,
 ): ProjectCopy {
   const newIds = new Map<string, string>();
-  function renew<Item extends { id: string }>(item: Item): Item {
+  function renewId<Item extends { id: string }>(item: Item): Item {
     const id = assignId(item.id);
     newIds.set(item.id, id);
     return { ...item, id };
   }
   const renewed: ProjectDocument = {
     ...source,
-    project: renew(source.project),
-    panels: source.panels.map((panel) => ({ ...renew(panel), widgets: panel.widgets.map(renew) })),
-    connections: source.connections.map((connection) => ({
-      ...renew(connection),
-      tags: connection.tags.map(renew),
+    project: renewId(source.project),
+    panels: source.panels.map((panel) => ({
+      ...renewId(panel),
+      widgets: panel.widgets.map(renewId),
     })),
-    alarms: source.alarms.map(renew),
+    connections: source.connections.map((connection) => ({
+      ...renewId(connection),
+      tags: connection.tags.map(renewId),
+    })),
+    alarms: source.alarms.map(renewId),
   };
   const mapId = (id: string): string | null => newIds.get(id) ?? null;
   return { document: remapReferences(renewed, { mapTagId: mapId, mapPanelId: mapId }), newIds };

@@ -5,7 +5,7 @@ import { removeBinaryNoise } from './formatNumber';
 import { createRuleError } from './message';
 import type { Scale } from './scaling';
 
-const mustDiffer = createRuleError('tags.twoPoint.mustDiffer');
+const equalValuesError = createRuleError('tags.twoPoint.mustDiffer');
 
 export const twoPointsSchema = z
   .object({
@@ -14,9 +14,9 @@ export const twoPointsSchema = z
     displayedLow: numberSchema,
     displayedHigh: numberSchema,
   })
-  .refine((points) => points.rawLow !== points.rawHigh, { ...mustDiffer, path: ['rawHigh'] })
+  .refine((points) => points.rawLow !== points.rawHigh, { ...equalValuesError, path: ['rawHigh'] })
   .refine((points) => points.displayedLow !== points.displayedHigh, {
-    ...mustDiffer,
+    ...equalValuesError,
     path: ['displayedHigh'],
   });
 

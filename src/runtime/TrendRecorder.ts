@@ -5,7 +5,7 @@ import { KeyedListeners } from './KeyedListeners';
 import type { TagSample, TrendSource } from './runtimeSession';
 import type { TagValueSource, TrendSample } from './tagValue';
 
-export const TREND_CAPACITY = 1000;
+const TREND_CAPACITY = 1000;
 const NO_SAMPLES: readonly TrendSample[] = [];
 
 class RingBuffer {

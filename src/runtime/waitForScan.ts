@@ -21,18 +21,20 @@ export function waitForScan(
     const subscriptions = [
       supervisor.status.subscribe(checkStatus),
       supervisor.scans.subscribe((scan) => {
-        if (scan.sequence > staleSequence) finish({ state: 'Connected', scan });
+        if (scan.sequence > staleSequence) finishWait({ state: 'Connected', scan });
       }),
       () => signal?.removeEventListener('abort', checkStatus),
     ];
-    function finish(result: ScanResult): void {
+    function finishWait(result: ScanResult): void {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       resolve(result);
     }
     function checkStatus(): void {
       const { state, reason } = supervisor.status.get();
-      if (signal?.aborted) finish({ state: 'Disconnected', reason: { key: 'runtime.cancelled' } });
-      else if (reason && (state === 'Error' || state === 'Disconnected')) finish({ state, reason });
+      if (signal?.aborted)
+        finishWait({ state: 'Disconnected', reason: { key: 'runtime.cancelled' } });
+      else if (reason && (state === 'Error' || state === 'Disconnected'))
+        finishWait({ state, reason });
     }
     signal?.addEventListener('abort', checkStatus);
     checkStatus();

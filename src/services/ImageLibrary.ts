@@ -2,7 +2,7 @@
 import { ReasonError } from '../domain/message';
 import type { FileStore, ImagePicker } from './devicePorts';
 
-export const MAX_IMAGE_SIDE_PX = 2048;
+const MAX_IMAGE_SIDE_PX = 2048;
 export const MAX_IMAGE_BYTE_COUNT = 5 * 1024 * 1024;
 
 export type CalculateSha256 = (bytes: Uint8Array) => Promise<string>;

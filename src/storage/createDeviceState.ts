@@ -12,7 +12,7 @@ function openTable<Value>(
   schema: z.ZodType<Value>,
   projectId: string,
 ): RecordTable<Value> {
-  async function select(condition: string, params: string[]): Promise<Map<string, Value>> {
+  async function selectRecords(condition: string, params: string[]): Promise<Map<string, Value>> {
     const rows = await database.query<{ key: string; json: string }>(
       `SELECT key, json FROM device_state WHERE ${condition}`,
       [projectId, kind, ...params],
@@ -41,8 +41,8 @@ function openTable<Value>(
   }
 
   return {
-    get: async (key) => (await select(`${SCOPE} AND key = ?`, [key])).get(key),
-    list: () => select(SCOPE, []),
+    get: async (key) => (await selectRecords(`${SCOPE} AND key = ?`, [key])).get(key),
+    list: () => selectRecords(SCOPE, []),
     set: (key, value) => update(new Map([[key, value]])),
     delete: (key) => update(new Map([[key, undefined]])),
     update,

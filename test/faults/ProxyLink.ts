@@ -10,7 +10,7 @@ import { LOOPBACK_HOST, subscribeToFrames, type NetworkProtocol } from '../serve
 /** Only ends a test that would otherwise hang. */
 const REAL_TIMEOUT_MS = 30_000;
 
-export async function waitUntil(condition: () => unknown): Promise<void> {
+async function waitUntil(condition: () => unknown): Promise<void> {
   const deadlineMs = performance.now() + REAL_TIMEOUT_MS;
   while (!condition()) {
     if (performance.now() > deadlineMs) throw new Error(`condition not met: ${condition}`);

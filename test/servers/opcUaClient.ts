@@ -31,7 +31,7 @@ export function createTestIdentity(commonName: string, keyBitCount?: number) {
   return createSelfSignedCertificate(nodeCrypto, options);
 }
 
-export class RecordingTransport implements TcpTransport {
+class RecordingTransport implements TcpTransport {
   readonly endpoints: TcpEndpoint[] = [];
   sentFrames: Buffer[] = [];
   receivedFrames: Buffer[] = [];

@@ -33,7 +33,7 @@ export const ObjectClass = {
 /** Identifies this client to a device, together with a random serial number. */
 export const VENDOR_ID = 0x1337;
 /** The tick of an unconnected request's timeout: 2^10 ms. */
-export const PRIORITY_AND_TICK = 0x0a;
+const PRIORITY_AND_TICK = 0x0a;
 
 const REPLY_FLAG = 0x80;
 const UNCONNECTED_SEND_TIMEOUT_TICKS = 5;

@@ -5,7 +5,7 @@ import type { Tag } from '../../domain/tag';
 
 export const MAX_ADDRESS = 0xffff;
 /** What one write request holds: 123 registers. */
-export const MAX_STRING_LENGTH = 246;
+const MAX_STRING_LENGTH = 246;
 
 export type ModbusTable = 'coil' | 'di' | 'ir' | 'hr';
 

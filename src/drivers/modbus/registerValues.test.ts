@@ -4,7 +4,7 @@ import { createDriverTag } from '../../../test/servers/driverTags';
 import { BYTE_ORDERS } from '../../domain/dataType';
 import { decodeValue, encodeNumberRegisters, encodeTextRegisters } from './registerValues';
 
-const decode = (bytes, dataType, overrides, bitIndex) =>
+const decodeTag = (bytes, dataType, overrides, bitIndex) =>
   decodeValue(bytes, createDriverTag('hr:0', dataType, overrides), bitIndex);
 
 test.each([
@@ -16,11 +16,11 @@ test.each([
   ['Int16', 'DCBA', 500, '01 F4'],
 ])('%s as %s: %d is %s', (dataType, byteOrder, value, hex) => {
   expect(formatHex(encodeNumberRegisters(value, dataType, byteOrder))).toBe(hex);
-  expect(decode(parseHex(hex), dataType, { byteOrder })).toBe(value);
+  expect(decodeTag(parseHex(hex), dataType, { byteOrder })).toBe(value);
 });
 
 test('the byte order does not affect a bit index', () => {
-  expect(decode(parseHex('01 00'), 'Bool', { byteOrder: 'DCBA' }, 8)).toBe(true);
+  expect(decodeTag(parseHex('01 00'), 'Bool', { byteOrder: 'DCBA' }, 8)).toBe(true);
 });
 
 test.each([
@@ -29,14 +29,14 @@ test.each([
   ['BADC', '69 48 00 21 00 00'],
 ])('text as %s is %s', (byteOrder, hex) => {
   expect(formatHex(encodeTextRegisters('Hi!', 5, byteOrder))).toBe(hex);
-  expect(decode(parseHex(hex), 'String', { byteOrder, stringLength: 5 })).toBe('Hi!');
+  expect(decodeTag(parseHex(hex), 'String', { byteOrder, stringLength: 5 })).toBe('Hi!');
 });
 
 test('every 64-bit integer survives a round trip in every byte order', () => {
   fc.assert(
     fc.property(fc.maxSafeInteger(), fc.constantFrom(...BYTE_ORDERS), (value, byteOrder) => {
       const bytes = encodeNumberRegisters(value, 'Int64', byteOrder);
-      expect(decode(bytes, 'Int64', { byteOrder })).toBe(value);
+      expect(decodeTag(bytes, 'Int64', { byteOrder })).toBe(value);
     }),
   );
 });

@@ -29,7 +29,7 @@ function getStrength({ mode, policy }: EndpointOffer): number {
 }
 
 /** One offer per mode and policy, the strongest first and unsupported ones last. */
-export function summarizeEndpoints(endpoints: readonly Endpoint[]): EndpointOffer[] {
+function summarizeEndpoints(endpoints: readonly Endpoint[]): EndpointOffer[] {
   const offers = new Map<string, EndpointOffer>();
   for (const { serverName, mode, policyName, tokenPolicies } of endpoints) {
     if (!mode) continue;

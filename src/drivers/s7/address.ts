@@ -3,7 +3,7 @@ import { isNumericType, NUMERIC_TYPES, type DataType } from '../../domain/dataTy
 import type { Message } from '../../domain/message';
 
 /** A request carries byte offset x 8 + bit index in 24 bits. */
-export const MAX_BYTE_OFFSET = 0x1f_ffff;
+const MAX_BYTE_OFFSET = 0x1f_ffff;
 /** Capacity and current length. */
 export const STRING_HEADER_LENGTH = 2;
 export const MAX_STRING_CAPACITY = 254;

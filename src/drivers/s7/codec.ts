@@ -5,7 +5,7 @@ import { createProtocolError } from '../ConnectionError';
 import type { S7Area } from './address';
 
 export const MAX_PDU_SIZE = 960;
-export const MAX_JOB_COUNT = 3;
+const MAX_JOB_COUNT = 3;
 /** Holds a write of the widest number. */
 const MIN_PDU_SIZE = 36;
 

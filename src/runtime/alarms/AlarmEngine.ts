@@ -15,7 +15,7 @@ import { isConditionMet } from './alarmStateMachine';
 import { Deadlines } from './Deadlines';
 import { listSubjects, type AlarmPlan, type AlarmRule } from './planAlarms';
 
-export const NOT_MONITORED_DELAY_MS = 10_000;
+const NOT_MONITORED_DELAY_MS = 10_000;
 
 export interface AlarmEngineDependencies {
   clock: Clock;
@@ -157,13 +157,13 @@ export class AlarmEngine {
   private raiseAfter(subject: AlarmSubject, delayMs: number): void {
     const id = createEntryId(subject);
     if (this.list.getEntry(id)?.isActive) return;
-    const raise = (): void => {
+    const raiseAlarm = (): void => {
       const value = subject.tag && this.dependencies.values.getValue(subject.tag.id).value;
       const hasValue = subject.source === 'process' && typeof value !== 'string';
       this.list.setActive(subject, true, hasValue ? value : null);
     };
-    if (delayMs === 0) raise();
-    else this.delays.start(id, this.batchTimeMs + delayMs, raise);
+    if (delayMs === 0) raiseAlarm();
+    else this.delays.start(id, this.batchTimeMs + delayMs, raiseAlarm);
   }
 
   private clear(subject: AlarmSubject, value: AlarmEntry['value'] = null): void {

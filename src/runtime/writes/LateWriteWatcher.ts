@@ -4,7 +4,7 @@ import type { RawValue } from '../../drivers/driver';
 import { narrowToDataType } from '../interpretReadResult';
 import type { WriteTarget } from './WriteGate';
 
-export const LATE_WRITE_WATCH_MS = 60_000;
+const LATE_WRITE_WATCH_MS = 60_000;
 
 export interface WatchRequest {
   target: WriteTarget;
@@ -22,9 +22,9 @@ interface Watch extends WatchRequest {
 }
 
 function isWatchedValue({ target, rawValue }: WatchRequest, value: RawValue | null): boolean {
-  const narrow = (candidate: RawValue | null): RawValue | null =>
+  const narrowValue = (candidate: RawValue | null): RawValue | null =>
     typeof candidate === 'number' ? narrowToDataType(candidate, target.tag.dataType) : candidate;
-  return narrow(value) === narrow(rawValue);
+  return narrowValue(value) === narrowValue(rawValue);
 }
 
 export class LateWriteWatcher {

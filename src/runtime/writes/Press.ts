@@ -8,8 +8,8 @@ import type { ReleaseRecord, ReleaseStore } from './ReleaseStore';
 import type { WriteTarget } from './WriteGate';
 
 /** Long enough for a PLC scan to see a short tap. */
-export const MIN_HOLD_MS = 250;
-export const RELEASE_RETRY_MS = 500;
+const MIN_HOLD_MS = 250;
+const RELEASE_RETRY_MS = 500;
 
 type Phase = 'waiting' | 'pressing' | 'holding' | 'releasing' | 'finished';
 

@@ -11,7 +11,7 @@ export type WriteConversion =
   | Extract<WriteCheck, { isAllowed: false }>
   | (Extract<WriteCheck, { isAllowed: true }> & { rawValue: boolean | number | string });
 
-function refuse(reason: Message): WriteConversion {
+function refuseValue(reason: Message): WriteConversion {
   return { isAllowed: false, reason };
 }
 
@@ -29,16 +29,16 @@ function convertNumber(
   factor: number,
 ): WriteConversion {
   const rangeFault = findRangeFault(number, request);
-  if (rangeFault) return refuse(rangeFault);
+  if (rangeFault) return refuseValue(rangeFault);
   const { rawValue, adjustment } = convertToRawValue(number, tag, factor);
   if (adjustment === 'none') return { isAllowed: true, rawValue, value: number, adjustment };
 
   const isBeyondExactRange =
     NUMERIC_TYPES[tag.dataType].isInteger && Math.abs(rawValue) === Number.MAX_SAFE_INTEGER;
-  if (isBeyondExactRange) return refuse({ key: 'runtime.write.tooLarge' });
+  if (isBeyondExactRange) return refuseValue({ key: 'runtime.write.tooLarge' });
   const value = scaleRawValue(rawValue, tag, factor);
   if (findRangeFault(value, request)) {
-    return refuse({ key: 'runtime.write.roundedOutOfRange', params: { value } });
+    return refuseValue({ key: 'runtime.write.roundedOutOfRange', params: { value } });
   }
   return { isAllowed: true, rawValue, value, adjustment };
 }
@@ -58,10 +58,10 @@ export function convertWriteValue(
     return convertNumber({ ...tag, dataType }, Number(value), request, factor);
   } else if (dataType === 'Bool' && [0, 1].includes(Number(value))) {
     const rangeFault = findRangeFault(Number(value), request);
-    if (rangeFault) return refuse(rangeFault);
+    if (rangeFault) return refuseValue(rangeFault);
     const isOn = Boolean(value);
     const rawValue = tag.isInverted ? !isOn : isOn;
     return { isAllowed: true, rawValue, value: isOn, adjustment: 'none' };
   }
-  return refuse({ key: 'faults.valueDoesNotFit', params: { dataType } });
+  return refuseValue({ key: 'faults.valueDoesNotFit', params: { dataType } });
 }

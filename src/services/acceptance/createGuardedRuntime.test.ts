@@ -33,7 +33,7 @@ function addRuntime(installation: TestInstallation) {
 }
 
 /** incoming arrives from a file or the server, in place of the user's own project. */
-async function receive(incoming: ProjectDocument, own?: ProjectDocument) {
+async function receiveDocument(incoming: ProjectDocument, own?: ProjectDocument) {
   const installation = await createTestInstallation();
   if (own) await installation.projects.putProject(own);
   await installation.acceptance.applyDocument(incoming, own);
@@ -41,7 +41,7 @@ async function receive(incoming: ProjectDocument, own?: ProjectDocument) {
 }
 
 test('a run, a preview, a Test and a browser create no driver for an unaccepted host', async () => {
-  const { clock, device, runtime, run } = await receive(DOCUMENT);
+  const { clock, device, runtime, run } = await receiveDocument(DOCUMENT);
   (await run()).retryConnection('plc');
   runtime.openPreview('project').setTags([{ connection: CONNECTION, tag: CONNECTION.tags[0]! }]);
   runtime.openBrowser(CONNECTION);
@@ -52,7 +52,7 @@ test('a run, a preview, a Test and a browser create no driver for an unaccepted 
 });
 
 test('accepting connects the waiting run and lets it write', async () => {
-  const { acceptance, clock, device, run } = await receive(DOCUMENT);
+  const { acceptance, clock, device, run } = await receiveDocument(DOCUMENT);
   const session = await run();
   await acceptance.accept(DOCUMENT);
   await clock.advance(0);
@@ -61,7 +61,7 @@ test('accepting connects the waiting run and lets it write', async () => {
 });
 
 test('a changed write target on an accepted host is read but not written', async () => {
-  const { device, run } = await receive(MOVED_TAG_DOCUMENT, DOCUMENT);
+  const { device, run } = await receiveDocument(MOVED_TAG_DOCUMENT, DOCUMENT);
   const session = await run();
   await session.writeTag(WRITE);
   expect(session.getValue('speed').quality).toBe('Good');
@@ -69,13 +69,13 @@ test('a changed write target on an accepted host is read but not written', async
 });
 
 test("clearing the caller's own write block does not clear that of a review", async () => {
-  const session = await (await receive(MOVED_TAG_DOCUMENT, DOCUMENT)).run();
+  const session = await (await receiveDocument(MOVED_TAG_DOCUMENT, DOCUMENT)).run();
   session.setWriteBlock(null);
   expect(await session.writeTag(WRITE)).toMatchObject({ result: 'Refused' });
 });
 
 test("accepting does not clear the caller's own write block", async () => {
-  const { acceptance, run } = await receive(MOVED_TAG_DOCUMENT, DOCUMENT);
+  const { acceptance, run } = await receiveDocument(MOVED_TAG_DOCUMENT, DOCUMENT);
   const session = await run();
   session.setWriteBlock({ key: 'runtime.cancelled' });
   await acceptance.accept(MOVED_TAG_DOCUMENT);
@@ -83,21 +83,21 @@ test("accepting does not clear the caller's own write block", async () => {
 });
 
 test('a restart does not accept anything', async () => {
-  const { database } = await receive(DOCUMENT);
+  const { database } = await receiveDocument(DOCUMENT);
   const { device, run } = addRuntime(await createTestInstallation(database));
   await run();
   expect(device.drivers).toEqual([]);
 });
 
 test('a later revision without changes does not accept anything', async () => {
-  const { acceptance, device, run } = await receive(DOCUMENT);
+  const { acceptance, device, run } = await receiveDocument(DOCUMENT);
   await acceptance.applyDocument({ ...DOCUMENT }, DOCUMENT);
   await run();
   expect(device.drivers).toEqual([]);
 });
 
 test('a duplicate is unaccepted even after its source is accepted', async () => {
-  const { acceptance, device, run } = await receive(DOCUMENT);
+  const { acceptance, device, run } = await receiveDocument(DOCUMENT);
   const copy = duplicateProject(DOCUMENT, { name: 'Copy', now: '', createId: randomUUID });
   await acceptance.copyForDuplicate(copy.newIds);
   await acceptance.accept(DOCUMENT);
@@ -107,7 +107,7 @@ test('a duplicate is unaccepted even after its source is accepted', async () => 
 });
 
 test("the user's own edits need no acceptance", async () => {
-  const { acceptance, device, edit, run } = await receive(DOCUMENT);
+  const { acceptance, device, edit, run } = await receiveDocument(DOCUMENT);
   await acceptance.accept(DOCUMENT);
   await edit('project', ({ connections }) => {
     connections[0]!.host = '127.0.0.2';
@@ -118,18 +118,21 @@ test("the user's own edits need no acceptance", async () => {
 });
 
 test('the endpoint from before a change stays reachable, for a pending release', async () => {
-  const { acceptance } = await receive(buildRunDocument({}, { params: { unitId: 2 } }), DOCUMENT);
+  const { acceptance } = await receiveDocument(
+    buildRunDocument({}, { params: { unitId: 2 } }),
+    DOCUMENT,
+  );
   expect(acceptance.findBlockingProjectId(CONNECTION)).toBeUndefined();
 });
 
 test('the review of an earlier version accepts nothing', async () => {
-  const { acceptance } = await receive(DOCUMENT);
+  const { acceptance } = await receiveDocument(DOCUMENT);
   await acceptance.applyDocument(MOVED_TAG_DOCUMENT, DOCUMENT);
   await expect(acceptance.accept(DOCUMENT)).rejects.toThrow('changed during its review');
 });
 
 test('a running project is replaced only after its run has stopped', async () => {
-  const { acceptance, run } = await receive(DOCUMENT);
+  const { acceptance, run } = await receiveDocument(DOCUMENT);
   const session = await run();
   const replace = () => acceptance.applyDocument(MOVED_TAG_DOCUMENT, DOCUMENT);
   await expect(replace()).rejects.toThrow(ProjectBusyError);
@@ -138,7 +141,7 @@ test('a running project is replaced only after its run has stopped', async () =>
 });
 
 test('a project with unsaved edits is not replaced', async () => {
-  const { acceptance, projects } = await receive(DOCUMENT);
+  const { acceptance, projects } = await receiveDocument(DOCUMENT);
   projects.editProject('project', (document) => ({ ...document, panels: [] }));
   await expect(
     acceptance.applyDocument(MOVED_TAG_DOCUMENT, projects.getDocument('project')),

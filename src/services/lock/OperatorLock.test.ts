@@ -2,7 +2,7 @@ import { createMemoryDeviceState } from '../../../dev/createMemoryDeviceState';
 import { FakeClock } from '../../../test/FakeClock';
 import { loadOperatorServices } from './loadOperatorServices';
 
-/** A phone whose stores outlast launch(). */
+/** A phone whose stores outlast launchApp(). */
 function createPhone() {
   const clock = new FakeClock();
   const deviceState = createMemoryDeviceState();
@@ -14,14 +14,14 @@ function createPhone() {
   };
   const projects = { loaded: Promise.resolve(), subscribeToDeletions: jest.fn() };
   const onStorageError = jest.fn();
-  const launch = () =>
+  const launchApp = () =>
     loadOperatorServices({ clock, deviceState, projects, secrets, onStorageError });
-  return { clock, deviceState, launch, onStorageError, projects, secretValues };
+  return { clock, deviceState, launchApp, onStorageError, projects, secretValues };
 }
 
 async function createLockedPhone(failureCount = 0) {
   const phone = createPhone();
-  const services = await phone.launch();
+  const services = await phone.launchApp();
   const lock = services.operatorLock;
   await lock.lock('a', '2580');
   for (let index = 0; index < failureCount; index += 1) {
@@ -32,13 +32,13 @@ async function createLockedPhone(failureCount = 0) {
 }
 
 test('nothing asks for a PIN while unlocked', async () => {
-  const { operatorLock } = await createPhone().launch();
+  const { operatorLock } = await createPhone().launchApp();
   expect(await operatorLock.authorize('trustCertificate')).toBe(true);
 });
 
 test('the lock survives a restart', async () => {
-  const { launch } = await createLockedPhone();
-  expect((await launch()).operatorLock.lockedProjectId.get()).toBe('a');
+  const { launchApp } = await createLockedPhone();
+  expect((await launchApp()).operatorLock.lockedProjectId.get()).toBe('a');
 });
 
 test.each([
@@ -46,11 +46,11 @@ test.each([
   ['unlock', false, 'a'],
   ['changeOption', true, 'a'],
 ])('%s answered with %s leaves lockedProjectId %s', async (purpose, answer, expectedId) => {
-  const { launch, lock } = await createLockedPhone();
+  const { launchApp, lock } = await createLockedPhone();
   const authorization = lock.authorize(purpose);
   lock.request.get().answer(answer);
   expect(await authorization).toBe(answer);
-  expect((await launch()).operatorLock.lockedProjectId.get()).toBe(expectedId);
+  expect((await launchApp()).operatorLock.lockedProjectId.get()).toBe(expectedId);
 });
 
 test('a second request denies the first', async () => {
@@ -86,14 +86,14 @@ test('simultaneous attempts do not bypass the delay', async () => {
 });
 
 test('a restart with a later date starts the delay over', async () => {
-  const { clock, launch } = await createLockedPhone(4);
+  const { clock, launchApp } = await createLockedPhone(4);
   await clock.advance(9000);
   clock.wallOffsetMs += 86_400_000;
-  expect((await launch()).operatorLock.getRemainingDelayMs()).toBe(10_000);
+  expect((await launchApp()).operatorLock.getRemainingDelayMs()).toBe(10_000);
 });
 
 test.each(['123', '123456789', '12a4'])('the PIN %s is refused', async (pin) => {
-  const { operatorLock } = await createPhone().launch();
+  const { operatorLock } = await createPhone().launchApp();
   await expect(operatorLock.lock('a', pin)).rejects.toThrow('4..8 digits');
 });
 
@@ -103,34 +103,34 @@ test('a PIN cannot be replaced while locked', async () => {
 });
 
 test('the secret key is valid for any project id', async () => {
-  const { launch, secretValues } = createPhone();
-  await (await launch()).operatorLock.lock('a/ü 😀', '2580');
+  const { launchApp, secretValues } = createPhone();
+  await (await launchApp()).operatorLock.lock('a/ü 😀', '2580');
   expect([...secretValues.keys()]).toEqual([expect.stringMatching(/^[\w.-]+$/)]);
 });
 
 test('a lock whose PIN is gone does not apply', async () => {
-  const { launch, secretValues } = await createLockedPhone();
+  const { launchApp, secretValues } = await createLockedPhone();
   secretValues.clear();
-  expect((await launch()).operatorLock.lockedProjectId.get()).toBeNull();
+  expect((await launchApp()).operatorLock.lockedProjectId.get()).toBeNull();
 });
 
 test('a full database still accepts the right PIN', async () => {
-  const { deviceState, launch, onStorageError } = await createLockedPhone();
+  const { deviceState, launchApp, onStorageError } = await createLockedPhone();
   const { openTable } = deviceState;
   deviceState.openTable = (...args) => ({
     ...openTable(...args),
     set: () => Promise.reject(new Error('disk full')),
   });
-  expect(await (await launch()).operatorLock.verifyPin('a', '2580')).toBe('accepted');
+  expect(await (await launchApp()).operatorLock.verifyPin('a', '2580')).toBe('accepted');
   expect(onStorageError).toHaveBeenCalled();
 });
 
 test('deleting a project deletes its PIN and its view-only switch', async () => {
-  const { clock, launch, projects, secretValues, viewOnly } = await createLockedPhone();
+  const { clock, launchApp, projects, secretValues, viewOnly } = await createLockedPhone();
   await viewOnly.setViewOnly('a', true);
   await viewOnly.setViewOnly('b', true);
   projects.subscribeToDeletions.mock.calls[0][0]('a');
   await clock.advance(0);
   expect(secretValues.size).toBe(0);
-  expect([...(await launch()).viewOnly.projectIds.get()]).toEqual(['b']);
+  expect([...(await launchApp()).viewOnly.projectIds.get()]).toEqual(['b']);
 });

@@ -41,7 +41,7 @@ export class TrustPrompts {
 
     // Connections to one server share the answer.
     const key = `${getEndpointKey(endpoint)} ${certificate.thumbprint}`;
-    const answer = (isTrusted: boolean): void =>
+    const answerRequests = (isTrusted: boolean): void =>
       this.settle((request) => request.key === key, isTrusted);
     const prompt: TrustPrompt = {
       endpoint,
@@ -50,9 +50,9 @@ export class TrustPrompts {
       trust: async () => {
         if (!(await this.authorizeTrust())) return;
         await this.trustStore.add(endpoint, certificate);
-        answer(true);
+        answerRequests(true);
       },
-      reject: () => answer(false),
+      reject: () => answerRequests(false),
     };
     return new Promise((resolve) => {
       this.pendingRequests.push({ key, prompt, resolve });

@@ -50,7 +50,7 @@ export function scheduleSync(sync: SyncService, dependencies: ScheduleDependenci
     }
   }
 
-  function reconnect(): void {
+  function reconnectEvents(): void {
     unsubscribeFromEvents?.();
     const currentSession = session.get();
     const onChange = (): void => void syncNow();
@@ -77,6 +77,6 @@ export function scheduleSync(sync: SyncService, dependencies: ScheduleDependenci
     if (isAnyClosed) void syncNow();
   });
   sync.server.subscribe(scheduleRetry);
-  for (const condition of [session, isOnline, isActive]) condition.subscribe(reconnect);
-  reconnect();
+  for (const condition of [session, isOnline, isActive]) condition.subscribe(reconnectEvents);
+  reconnectEvents();
 }

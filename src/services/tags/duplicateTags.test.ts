@@ -6,7 +6,7 @@ import { addConnectionCopy, duplicateTags } from './duplicateTags';
 const document = buildLinkedDocument();
 const [connection] = document.connections;
 
-function duplicate(options = {}, tags = connection.tags) {
+function duplicateDrive(options = {}, tags = connection.tags) {
   const defaults = {
     name: { find: 'D1', replaceWith: 'D2' },
     address: { find: '', replaceWith: '' },
@@ -19,13 +19,13 @@ function duplicate(options = {}, tags = connection.tags) {
 const haveReason = (key) => expect.objectContaining({ reason: expect.objectContaining({ key }) });
 
 test('eleven copies count up the name and repeat the offset', () => {
-  const { copies } = duplicate({ copyCount: 11 });
+  const { copies } = duplicateDrive({ copyCount: 11 });
   expect(copies).toHaveLength(33);
   expect(copies[30]).toMatchObject({ name: 'D12_Speed', address: '40111' });
 });
 
 test('each copy gets its own alarm, under its own name', () => {
-  const { document: edited, copies } = duplicate({ copyCount: 2 });
+  const { document: edited, copies } = duplicateDrive({ copyCount: 2 });
   expect(edited.alarms.slice(1)).toMatchObject([
     { tagId: copies[0].id, message: 'D2 too fast' },
     { tagId: copies[3].id, message: 'D3 too fast' },
@@ -33,7 +33,7 @@ test('each copy gets its own alarm, under its own name', () => {
 });
 
 test('a copy uses the copy of its scale factor', () => {
-  const [speed, factor] = duplicate().copies;
+  const [speed, factor] = duplicateDrive().copies;
   expect(speed.scaleFactorTagId).toBe(factor.id);
 });
 
@@ -48,12 +48,12 @@ test.each([
   ],
   ['more than 500 tags', { copyCount: 166 }, 'validation.tagLimit'],
 ])('%s is refused', (_name, options, key) => {
-  expect(() => duplicate(options)).toThrow(haveReason(key));
+  expect(() => duplicateDrive(options)).toThrow(haveReason(key));
 });
 
 test('a copy on the address of an unselected tag is refused', () => {
   const [speed] = connection.tags;
-  expect(() => duplicate({ addressOffset: 2 }, [speed])).toThrow(
+  expect(() => duplicateDrive({ addressOffset: 2 }, [speed])).toThrow(
     haveReason('tags.duplicate.addressInUse'),
   );
 });

@@ -5,7 +5,7 @@ import { createProtocolError } from '../../ConnectionError';
 import { formatGuid } from './guid';
 import type { NodeId } from './nodeId';
 
-export const MAX_NESTING_DEPTH = 16;
+const MAX_NESTING_DEPTH = 16;
 
 const utf8Decoder = new TextDecoder();
 

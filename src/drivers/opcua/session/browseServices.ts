@@ -13,7 +13,7 @@ const BROWSE_NEXT_TYPE_ID = 533;
 const HIERARCHICAL_REFERENCES_ID = 33;
 const ALL_RESULT_FIELDS = 63;
 const MAX_REFERENCES_PER_PAGE = 1000;
-export const MAX_CHILD_COUNT = 20_000;
+const MAX_CHILD_COUNT = 20_000;
 const MAX_PAGE_COUNT = 2000;
 
 export const NODE_CLASS = { object: 1, variable: 2 };

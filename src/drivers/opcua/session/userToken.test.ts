@@ -2,7 +2,7 @@ import { opcUaParamsSchema } from '../../../domain/params/opcUaParams';
 import { UaWriter } from '../encoding/UaWriter';
 import { chooseToken, writeUserToken } from './userToken';
 
-function choose(securityMode, tokenPolicyNames, params = {}) {
+function chooseOfferedToken(securityMode, tokenPolicyNames, params = {}) {
   const endpoint = {
     mode: securityMode,
     policyName: securityMode === 'None' ? 'None' : 'Basic256Sha256',
@@ -19,26 +19,28 @@ function choose(securityMode, tokenPolicyNames, params = {}) {
 }
 
 test.each(['None', 'Sign'])('mode %s sends no unencrypted password by default', (mode) => {
-  expect(() => choose(mode, ['None'])).toThrow('would expose the password');
+  expect(() => chooseOfferedToken(mode, ['None'])).toThrow('would expose the password');
 });
 
 test('an unencrypted password can be allowed', () => {
-  expect(choose('None', ['None'], { isPlaintextPasswordAllowed: true }).policy).toBeNull();
+  expect(
+    chooseOfferedToken('None', ['None'], { isPlaintextPasswordAllowed: true }).policy,
+  ).toBeNull();
 });
 
 test('an encrypted channel needs no token policy', () => {
-  expect(choose('SignAndEncrypt', ['None']).policyId).toBe('id-None');
+  expect(chooseOfferedToken('SignAndEncrypt', ['None']).policyId).toBe('id-None');
 });
 
 test('an encrypting token policy is preferred, even if plaintext is allowed', () => {
-  const choice = choose('None', ['None', 'Basic128Rsa15', 'Basic256Sha256'], {
+  const choice = chooseOfferedToken('None', ['None', 'Basic128Rsa15', 'Basic256Sha256'], {
     isPlaintextPasswordAllowed: true,
   });
   expect(choice.policyId).toBe('id-Basic256Sha256');
 });
 
 test('a login that the server lacks is refused', () => {
-  expect(() => choose('Sign', ['Basic256Sha256'], { authType: 'Anonymous' })).toThrow(
+  expect(() => chooseOfferedToken('Sign', ['Basic256Sha256'], { authType: 'Anonymous' })).toThrow(
     'no supported token',
   );
 });
@@ -46,6 +48,6 @@ test('a login that the server lacks is refused', () => {
 test('a password is not encrypted for a server that is not trusted', () => {
   const login = { authType: 'UserName', username: 'a', password: 'b' };
   expect(() =>
-    writeUserToken(new UaWriter(), login, choose('None', ['Basic256Sha256']), null),
+    writeUserToken(new UaWriter(), login, chooseOfferedToken('None', ['Basic256Sha256']), null),
   ).toThrow('needs a trusted server certificate');
 });

@@ -15,7 +15,7 @@ import { UaReader } from '../encoding/UaReader';
 import { UaWriter } from '../encoding/UaWriter';
 
 export const FRAME_HEADER_LENGTH = 8;
-export const MAX_CHUNK_LENGTH = 65_535;
+const MAX_CHUNK_LENGTH = 65_535;
 export const MAX_MESSAGE_LENGTH = 4 * 1024 * 1024;
 export const MAX_CHUNK_COUNT = 1024;
 const MIN_CHUNK_LENGTH = 8192;

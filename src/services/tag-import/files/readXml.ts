@@ -28,18 +28,18 @@ export async function readXml(text: string, task: ImportTask): Promise<XmlElemen
   const openElements: XmlElement[] = [{ name: '', attributes: {}, children: [], text: '' }];
   let ignoredDepth = 0;
   const parser = new SaxesParser();
-  function refuse(cause?: Error): never {
+  function refuseDocument(cause?: Error): never {
     throw createRefusal({ key: 'tagImport.refusal.xml', params: { line: parser.line } }, cause);
   }
   function appendText(content: string): void {
     if (ignoredDepth === 0) openElements[openElements.length - 1]!.text += content;
   }
 
-  parser.on('error', refuse);
+  parser.on('error', refuseDocument);
   parser.on('text', appendText);
   parser.on('cdata', appendText);
   parser.on('opentag', ({ name, attributes }) => {
-    if (openElements.length + ignoredDepth > MAX_DEPTH) refuse();
+    if (openElements.length + ignoredDepth > MAX_DEPTH) refuseDocument();
     if (ignoredDepth > 0 || (openElements.length > 1 && IGNORED_ELEMENTS.has(name))) {
       ignoredDepth += 1;
       return;
