@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { MessageSecurityMode, SecurityPolicy } from 'node-opcua';
 import { browserCrypto } from '../../dev/browserCrypto';
 import { DEMO_OPC_UA_LOGIN, startDemoOpcUaServer } from '../../dev/demo/opcUaServer';
@@ -108,7 +109,8 @@ describe('4096-bit keys', () => {
   );
 
   test('on the client, whose application URI comes from its certificate', async () => {
-    const { certificateDer, privateKeyPem } = await createTestIdentity('Large', 4096);
+    const largeKeyPem = await readFile(strictServer.server.privateKeyFile, 'utf8');
+    const { certificateDer, privateKeyPem } = await createTestIdentity('Large', largeKeyPem);
     const stored = JSON.stringify(toStoredIdentity(certificateDer, privateKeyPem));
     client = await createTestClient({ secretValues: new Map([['opcua.application', stored]]) });
     const applicationUris = [];
@@ -117,6 +119,7 @@ describe('4096-bit keys', () => {
     );
     await expectWriteAndRead(await client.connect(buildOpcUaConnection(server.port, ENCRYPTED)));
     expect(applicationUris).toEqual(['urn:a:b']);
+    expect((await client.security.getApplicationIdentity()).certificate.keyByteCount).toBe(512);
   });
 });
 

@@ -1,5 +1,5 @@
 // The OPC UA client as the app builds it, on a transport that records and can alter the traffic.
-import { randomUUID } from 'node:crypto';
+import { createPublicKey, randomUUID } from 'node:crypto';
 import { nodeCrypto } from '../../dev/nodeCrypto';
 import { nodeTransport } from '../../dev/nodeTransport';
 import type { ConnectionOf } from '../../src/domain/connection';
@@ -26,9 +26,15 @@ export function createMemorySecrets(values = new Map<string, string>()): SecretS
   };
 }
 
-export function createTestIdentity(commonName: string, keyBitCount?: number) {
-  const options = { commonName, applicationUri: 'urn:a:b', wallMs: Date.now(), keyBitCount };
-  return createSelfSignedCertificate(nodeCrypto, options);
+/** With privateKeyPem, the certificate is for that key: generating a large one takes seconds. */
+export function createTestIdentity(commonName: string, privateKeyPem?: string) {
+  const options = { commonName, applicationUri: 'urn:a:b', wallMs: Date.now() };
+  if (!privateKeyPem) return createSelfSignedCertificate(nodeCrypto, options);
+  const publicKeyPem = String(
+    createPublicKey(privateKeyPem).export({ type: 'spki', format: 'pem' }),
+  );
+  const generateRsaKeyPair = async () => ({ publicKeyPem, privateKeyPem });
+  return createSelfSignedCertificate({ ...nodeCrypto, generateRsaKeyPair }, options);
 }
 
 class RecordingTransport implements TcpTransport {
