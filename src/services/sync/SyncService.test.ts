@@ -1,72 +1,22 @@
+import { calculateHash, PNG_BYTES } from '../../../test/createTestInstallation';
+import { buildDocument, buildWidget } from '../../../test/documentBuilders';
 import {
-  calculateHash,
-  createTestInstallation,
-  PNG_BYTES,
-} from '../../../test/createTestInstallation';
-import {
-  buildConnection,
-  buildDocument,
-  buildPanel,
-  buildWidget,
-} from '../../../test/documentBuilders';
-import { flushPromises } from '../../../test/FakeClock';
-import { FakeTeamServer } from '../../../test/FakeTeamServer';
-import { createObservable } from '../../domain/observable';
-import type { Database } from '../../storage/Database';
-import { ApiError, type Schemas } from '../api/ApiError';
-import type { AccountSession } from './AccountService';
-import { scheduleSync } from './scheduleSync';
-import { SyncRecords } from './SyncRecords';
-import { SyncService } from './SyncService';
-
-const ID = 'project';
-const UNREACHABLE = new ApiError('UNREACHABLE', 'no response');
-
-async function createDevice(server: FakeTeamServer, role: Schemas['Role'], database?: Database) {
-  const installation = await createTestInstallation(database);
-  const { api, ...identity } = server.createSession(role, role);
-  const session = createObservable<AccountSession | null>({ ...identity, api });
-  const records = new SyncRecords(installation.deviceState);
-  await records.load();
-  const account = { session, requireSession: () => session.get()! };
-  const sync = new SyncService({ ...installation, account, records });
-  const rename = (name: string) => installation.edit(ID, ({ project }) => (project.name = name));
-  return {
-    ...installation,
-    api,
-    records,
-    session,
-    sync,
-    rename,
-    getName: () => installation.projects.getDocument(ID)?.project.name,
-    publish: (name: string) => rename(name).then(() => sync.syncAll()),
-  };
-}
-
-/** Both devices hold revision 1, named "First". */
-async function shareProject(role: Schemas['Role'] = 'editor') {
-  const server = new FakeTeamServer();
-  const owner = await createDevice(server, 'owner');
-  const member = await createDevice(server, role);
-  const contents = { panels: [buildPanel()], connections: [buildConnection()] };
-  await owner.projects.putProject(
-    buildDocument({ project: { id: ID, name: 'First' }, ...contents }),
-  );
-  await owner.sync.startBackup(ID);
-  await member.sync.downloadProject(ID);
-  return { server, owner, member };
-}
+  createDevice,
+  PROJECT_ID,
+  shareProject,
+  UNREACHABLE_ERROR,
+} from '../../../test/shareProject';
 
 async function createConflict() {
   const shared = await shareProject();
   await shared.owner.publish('Theirs');
   await shared.member.publish('Mine');
-  return { ...shared, conflict: shared.member.sync.getConflict(ID)! };
+  return { ...shared, conflict: shared.member.sync.getConflict(PROJECT_ID)! };
 }
 
 function addImageWidget(device: Awaited<ReturnType<typeof createDevice>>) {
   const widget = buildWidget({ type: 'image', props: { imageHash: calculateHash(PNG_BYTES) } });
-  return device.edit(ID, ({ panels }) => panels[0]!.widgets.push(widget));
+  return device.edit(PROJECT_ID, ({ panels }) => panels[0]!.widgets.push(widget));
 }
 
 describe('backup', () => {
@@ -74,24 +24,24 @@ describe('backup', () => {
     const { server, owner } = await shareProject();
     await owner.projects.putProject(buildDocument());
     await owner.sync.syncAll();
-    expect([...server.histories.keys()]).toEqual([ID]);
+    expect([...server.histories.keys()]).toEqual([PROJECT_ID]);
   });
 
   test('an unchanged project adds no revision, also after a restart', async () => {
     const { server, owner } = await shareProject();
     const restarted = await createDevice(server, 'owner', owner.database);
     await restarted.sync.syncAll();
-    expect(restarted.sync.getStatus(ID)).toBe('Synced');
-    expect(server.listNames(ID)).toEqual(['First']);
+    expect(restarted.sync.getStatus(PROJECT_ID)).toBe('Synced');
+    expect(server.listNames(PROJECT_ID)).toEqual(['First']);
   });
 
   test('an offline edit waits, and is uploaded after a restart', async () => {
     const { server, owner } = await shareProject();
     owner.isOnline.set(false);
     await owner.publish('Offline');
-    expect(owner.sync.getStatus(ID)).toBe('UploadWaiting');
+    expect(owner.sync.getStatus(PROJECT_ID)).toBe('UploadWaiting');
     await (await createDevice(server, 'owner', owner.database)).sync.syncAll();
-    expect(server.listNames(ID)).toEqual(['First', 'Offline']);
+    expect(server.listNames(PROJECT_ID)).toEqual(['First', 'Offline']);
   });
 
   test('an upload whose response was lost is no conflict with the next edit', async () => {
@@ -99,11 +49,11 @@ describe('backup', () => {
     const { uploadDocument } = owner.api;
     jest.spyOn(owner.api, 'uploadDocument').mockImplementationOnce(async (...parameters) => {
       await uploadDocument(...parameters);
-      throw UNREACHABLE;
+      throw UNREACHABLE_ERROR;
     });
     await owner.publish('Second');
     await owner.publish('Third');
-    expect(server.listNames(ID)).toEqual(['First', 'Second', 'Third']);
+    expect(server.listNames(PROJECT_ID)).toEqual(['First', 'Second', 'Third']);
   });
 
   test('an edit made during an upload is uploaded by the next sync', async () => {
@@ -115,14 +65,14 @@ describe('backup', () => {
     });
     await owner.publish('Second');
     await owner.sync.syncAll();
-    expect(server.listNames(ID)).toEqual(['First', 'Second', 'Third']);
+    expect(server.listNames(PROJECT_ID)).toEqual(['First', 'Second', 'Third']);
   });
 
   test('a project deleted on the server stays local and is not uploaded again', async () => {
     const { server, member } = await shareProject();
     server.histories.clear();
     await member.publish('Edited');
-    expect(member.sync.getStatus(ID)).toBe('Removed');
+    expect(member.sync.getStatus(PROJECT_ID)).toBe('Removed');
     expect(server.histories.size).toBe(0);
   });
 
@@ -130,15 +80,15 @@ describe('backup', () => {
     const { server, owner } = await shareProject();
     owner.session.set(server.createSession('stranger', 'owner'));
     await owner.publish('Edited');
-    expect(owner.sync.getStatus(ID)).toBe('NotLinked');
-    expect(server.listNames(ID)).toEqual(['First']);
+    expect(owner.sync.getStatus(PROJECT_ID)).toBe('NotLinked');
+    expect(server.listNames(PROJECT_ID)).toEqual(['First']);
   });
 
   test('linking an equal copy again is no conflict', async () => {
     const { member } = await shareProject();
-    await member.sync.stopSync(ID);
-    await member.sync.startBackup(ID);
-    expect(member.sync.getStatus(ID)).toBe('Synced');
+    await member.sync.stopSync(PROJECT_ID);
+    await member.sync.startBackup(PROJECT_ID);
+    expect(member.sync.getStatus(PROJECT_ID)).toBe('Synced');
   });
 
   test('a failure of one project does not stop the others', async () => {
@@ -146,15 +96,18 @@ describe('backup', () => {
     await addImageWidget(owner);
     await owner.projects.putProject(buildDocument({ project: { id: 'other' } }));
     await owner.sync.startBackup('other');
-    expect([owner.sync.getStatus(ID), owner.sync.getStatus('other')]).toEqual(['Failed', 'Synced']);
+    expect([owner.sync.getStatus(PROJECT_ID), owner.sync.getStatus('other')]).toEqual([
+      'Failed',
+      'Synced',
+    ]);
   });
 });
 
 describe('updates', () => {
   test('a download keeps every id and awaits acceptance', async () => {
     const { owner, member } = await shareProject();
-    const document = member.projects.getDocument(ID)!;
-    expect(document).toEqual(owner.projects.getDocument(ID));
+    const document = member.projects.getDocument(PROJECT_ID)!;
+    expect(document).toEqual(owner.projects.getDocument(PROJECT_ID));
     expect(member.acceptance.getReview(document)?.connections).toHaveLength(1);
   });
 
@@ -164,19 +117,22 @@ describe('updates', () => {
   ] as const)('at the tier limit, the download by an %s returns %s', async (role, expected) => {
     const device = await createDevice((await shareProject()).server, role);
     device.entitlements.requestAccess.mockResolvedValue(false);
-    expect(await device.sync.downloadProject(ID)).toBe(expected);
+    expect(await device.sync.downloadProject(PROJECT_ID)).toBe(expected);
     expect(device.projects.listDocuments()).toHaveLength(Number(expected));
   });
 
   test('a project in use is replaced only after it is released', async () => {
     const { owner, member } = await shareProject();
-    const release = member.acceptance.usage.acquire(ID);
+    const release = member.acceptance.usage.acquire(PROJECT_ID);
     await owner.publish('Second');
     await member.sync.syncAll();
-    expect([member.getName(), member.sync.getStatus(ID)]).toEqual(['First', 'UpdateAvailable']);
+    expect([member.getName(), member.sync.getStatus(PROJECT_ID)]).toEqual([
+      'First',
+      'UpdateAvailable',
+    ]);
     release();
     await member.sync.syncAll();
-    expect([member.getName(), member.sync.getStatus(ID)]).toEqual(['Second', 'Synced']);
+    expect([member.getName(), member.sync.getStatus(PROJECT_ID)]).toEqual(['Second', 'Synced']);
   });
 
   test('an edit saved during a download is not overwritten', async () => {
@@ -189,7 +145,7 @@ describe('updates', () => {
     await owner.publish('Theirs');
     await member.sync.syncAll();
     await member.sync.syncAll();
-    expect([member.getName(), member.sync.getStatus(ID)]).toEqual(['Mine', 'Conflict']);
+    expect([member.getName(), member.sync.getStatus(PROJECT_ID)]).toEqual(['Mine', 'Conflict']);
   });
 
   test('a revision whose image cannot be downloaded is not applied', async () => {
@@ -197,32 +153,34 @@ describe('updates', () => {
     await owner.images.addImage(PNG_BYTES);
     await addImageWidget(owner);
     await owner.publish('Second');
-    jest.spyOn(member.api, 'downloadImage').mockRejectedValue(UNREACHABLE);
+    jest.spyOn(member.api, 'downloadImage').mockRejectedValue(UNREACHABLE_ERROR);
     await member.sync.syncAll();
     expect(member.getName()).toBe('First');
   });
 
   test('a revision from a newer app is reported and not applied', async () => {
     const { server, member } = await shareProject();
-    server.histories.get(ID)!.push(new TextEncoder().encode('{"schemaVersion":99}'));
+    server.histories.get(PROJECT_ID)!.push(new TextEncoder().encode('{"schemaVersion":99}'));
     await member.sync.syncAll();
-    expect(member.sync.server.get().failures.get(ID)).toEqual({ key: 'projects.newerVersion' });
+    expect(member.sync.server.get().failures.get(PROJECT_ID)).toEqual({
+      key: 'projects.newerVersion',
+    });
     expect(member.getName()).toBe('First');
   });
 
   test("a viewer's edits stay local until they are discarded", async () => {
     const { server, member } = await shareProject('viewer');
     await member.publish('Mine');
-    expect(member.sync.getStatus(ID)).toBe('ViewerEdits');
-    await member.sync.discardLocalEdits(ID);
-    expect([member.getName(), ...server.listNames(ID)]).toEqual(['First', 'First']);
+    expect(member.sync.getStatus(PROJECT_ID)).toBe('ViewerEdits');
+    await member.sync.discardLocalEdits(PROJECT_ID);
+    expect([member.getName(), ...server.listNames(PROJECT_ID)]).toEqual(['First', 'First']);
   });
 
   test('a restore uploads the local edits first', async () => {
     const { server, owner } = await shareProject();
     await owner.rename('Second');
-    await owner.sync.restoreRevision(ID, 1);
-    expect(server.listNames(ID)).toEqual(['First', 'Second', 'First']);
+    await owner.sync.restoreRevision(PROJECT_ID, 1);
+    expect(server.listNames(PROJECT_ID)).toEqual(['First', 'Second', 'First']);
     expect(owner.getName()).toBe('First');
   });
 });
@@ -232,7 +190,7 @@ describe('conflicts', () => {
     const { server, member } = await createConflict();
     const restarted = await createDevice(server, 'editor', member.database);
     expect(restarted.getName()).toBe('Mine');
-    expect(restarted.sync.getConflict(ID)?.document.project.name).toBe('Theirs');
+    expect(restarted.sync.getConflict(PROJECT_ID)?.document.project.name).toBe('Theirs');
   });
 
   test('the stored version follows the server, and its images count as used', async () => {
@@ -247,101 +205,37 @@ describe('conflicts', () => {
 
   test('keeping the local version leaves the other in the history', async () => {
     const { server, member, conflict } = await createConflict();
-    await member.sync.resolveConflict(ID, conflict, 'local');
-    expect(server.listNames(ID)).toEqual(['First', 'Theirs', 'Mine']);
+    await member.sync.resolveConflict(PROJECT_ID, conflict, 'local');
+    expect(server.listNames(PROJECT_ID)).toEqual(['First', 'Theirs', 'Mine']);
   });
 
   test("the server's version can be chosen offline", async () => {
     const { member, conflict } = await createConflict();
     member.isOnline.set(false);
-    await member.sync.resolveConflict(ID, conflict, 'server');
-    expect([member.getName(), member.sync.getConflict(ID)]).toEqual(['Theirs', undefined]);
+    await member.sync.resolveConflict(PROJECT_ID, conflict, 'server');
+    expect([member.getName(), member.sync.getConflict(PROJECT_ID)]).toEqual(['Theirs', undefined]);
   });
 
   test('keeping the local version never overwrites a revision that was not shown', async () => {
     const { owner, member, conflict } = await createConflict();
     await owner.publish('Later');
-    await member.sync.resolveConflict(ID, conflict, 'local');
-    expect(member.sync.getConflict(ID)?.document.project.name).toBe('Later');
+    await member.sync.resolveConflict(PROJECT_ID, conflict, 'local');
+    expect(member.sync.getConflict(PROJECT_ID)?.document.project.name).toBe('Later');
   });
 
   test('of two simultaneous uploads, one wins and the other becomes a conflict', async () => {
     const { owner, member } = await shareProject();
     await Promise.all([owner.rename('Theirs'), member.rename('Mine')]);
     await Promise.all([owner.sync.syncAll(), member.sync.syncAll()]);
-    const statuses = [owner.sync.getStatus(ID), member.sync.getStatus(ID)];
+    const statuses = [owner.sync.getStatus(PROJECT_ID), member.sync.getStatus(PROJECT_ID)];
     expect(statuses.sort()).toEqual(['Conflict', 'Synced']);
   });
 
   test('a server restored to an older state does not overwrite newer work', async () => {
     const { server, owner } = await shareProject();
     await owner.publish('Second');
-    server.histories.get(ID)!.pop();
+    server.histories.get(PROJECT_ID)!.pop();
     await owner.sync.syncAll();
-    expect([owner.getName(), owner.sync.getStatus(ID)]).toEqual(['Second', 'Conflict']);
-  });
-});
-
-describe('scheduleSync', () => {
-  async function scheduleOwner() {
-    const shared = await shareProject();
-    const { owner } = shared;
-    const sockets: Record<string, jest.Mock>[] = [];
-    scheduleSync(owner.sync, {
-      ...owner,
-      usage: owner.acceptance.usage,
-      createSocket() {
-        sockets.push({ send: jest.fn(), close: jest.fn() });
-        return sockets.at(-1) as unknown as WebSocket;
-      },
-    });
-    await flushPromises();
-    return { ...shared, sockets };
-  }
-
-  test('a server event applies the update', async () => {
-    const { owner, member, sockets } = await scheduleOwner();
-    await member.publish('Second');
-    sockets[0]!.onmessage!({ data: '{"type":"revisionCreated"}' });
-    await flushPromises();
-    expect(owner.getName()).toBe('Second');
-  });
-
-  test('the edits of an open project become one revision when it is closed', async () => {
-    const { server, owner } = await scheduleOwner();
-    const release = owner.acceptance.usage.acquire(ID);
-    for (const name of ['Second', 'Third']) {
-      await owner.rename(name);
-      await owner.clock.advance(5000);
-    }
-    release();
-    await flushPromises();
-    expect(server.listNames(ID)).toEqual(['First', 'Third']);
-  });
-
-  test('an outage is retried until the server answers', async () => {
-    const { server, owner } = await scheduleOwner();
-    const listProjects = jest.spyOn(owner.api, 'listProjects').mockRejectedValue(UNREACHABLE);
-    await owner.rename('Second');
-    await owner.clock.advance(10_000);
-    listProjects.mockRestore();
-    await owner.clock.advance(30_000);
-    expect(server.listNames(ID)).toEqual(['First', 'Second']);
-  });
-
-  test('a silent socket is replaced', async () => {
-    const { owner, sockets } = await scheduleOwner();
-    await owner.clock.advance(61_000);
-    expect(sockets.map(({ close }) => close!.mock.calls.length)).toEqual([1, 0]);
-  });
-
-  test('after signing out, the socket is closed and nothing is sent', async () => {
-    const { owner, sockets } = await scheduleOwner();
-    const listProjects = jest.spyOn(owner.api, 'listProjects');
-    owner.session.set(null);
-    await owner.rename('Second');
-    await owner.clock.advance(120_000);
-    expect(sockets.map(({ close }) => close!.mock.calls.length)).toEqual([1]);
-    expect(listProjects).not.toHaveBeenCalled();
+    expect([owner.getName(), owner.sync.getStatus(PROJECT_ID)]).toEqual(['Second', 'Conflict']);
   });
 });
