@@ -22,6 +22,15 @@ describe.each([
   });
 });
 
+test('UTF-8 with a single accent is not taken for a code page', () => {
+  expect(detectCodePage(Buffer.from('Name,Address\nNiveau bâche,40001'))).toBeUndefined();
+});
+
+test('text that only resembles UTF-8 raises the question', () => {
+  const gbkComment = Buffer.from([0xd1, 0xb9, 0xc1, 0xa6]).toString('latin1');
+  expect(detectCodePage(Buffer.from(formatRows(gbkComment), 'latin1'))).toBeDefined();
+});
+
 test('ASCII raises no question', () => {
   expect(detectCodePage(Buffer.from(formatRows('Pump')))).toBeUndefined();
 });

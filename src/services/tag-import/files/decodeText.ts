@@ -1,5 +1,5 @@
 // Turns the bytes of a text file into text with LF line ends.
-import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
 import { analyse } from 'chardet';
 
 export const TEXT_ENCODINGS = [
@@ -29,7 +29,7 @@ const WINDOW_BYTE_COUNT = 16_384;
 const SAMPLE_BYTE_COUNT = 4096;
 const CONTEXT_BYTE_COUNT = 3;
 
-/** English keywords would outweigh the comments, and without a JIT chardet takes 30 s per MB. */
+/** English keywords would outweigh the comments, and without a JIT chardet takes 10 s per MB. */
 function sampleNonAsciiText(bytes: Uint8Array): Uint8Array {
   const isNonAscii = (byte: number): boolean => byte > 0x7f;
   const startIndex = Math.max(bytes.findIndex(isNonAscii) - CONTEXT_BYTE_COUNT, 0);
@@ -43,14 +43,23 @@ function sampleNonAsciiText(bytes: Uint8Array): Uint8Array {
     .subarray(0, SAMPLE_BYTE_COUNT);
 }
 
-/** The code page that a file appears to use, or undefined for Unicode and ASCII. */
+/** chardet only estimates this, and errs both ways on a few accents. */
+function isValidUtf8(bytes: Uint8Array): boolean {
+  try {
+    new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** The encoding to propose to the user, or undefined for valid Unicode, which needs no question. */
 export function detectCodePage(bytes: Uint8Array): TextEncoding | undefined {
-  const sample = sampleNonAsciiText(bytes);
-  if (sample.length === 0 || getBOMEncoding(bytes)) return undefined;
-  const [encoding = 'windows-1252'] = analyse(sample).flatMap(
+  if (getBOMEncoding(bytes) || isValidUtf8(bytes)) return undefined;
+  const [encoding = 'windows-1252'] = analyse(sampleNonAsciiText(bytes)).flatMap(
     ({ name }) => ENCODINGS_BY_MATCH[name] ?? [],
   );
-  return encoding === 'utf-8' ? undefined : encoding;
+  return encoding;
 }
 
 /** A byte order mark overrides encoding. */

@@ -22,3 +22,10 @@ test.each([
 ])('%s decodes %j', (encoding, bytes, expected) => {
   expect(importWithoutBuffer().decodeText(Uint8Array.from(bytes), encoding)).toBe(expected);
 });
+
+test.each([
+  [[0xc2, 0xb0, 0x43], undefined],
+  [[0xb0, 0x43], 'windows-1252'],
+])('the code page of %j is %s', (bytes, expected) => {
+  expect(importWithoutBuffer().detectCodePage(Uint8Array.from(bytes))).toBe(expected);
+});
