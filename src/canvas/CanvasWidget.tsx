@@ -2,7 +2,9 @@
 import { memo, useMemo, useSyncExternalStore, type ReactElement } from 'react';
 import { intersectRects, type Rect } from '../domain/geometry';
 import type { Observable } from '../domain/observable';
+import { useObservable } from '../hooks/useObservable';
 import type { Widget } from '../widgets/definitions';
+import type { WidgetDataSource } from '../widgets/WidgetDataSource';
 import { WidgetView } from '../widgets/WidgetView';
 
 export interface CanvasWidgetProps {
@@ -12,14 +14,15 @@ export interface CanvasWidgetProps {
   /** The screen, in panel pixels. */
   visibleRect: Rect;
   previewRects: Observable<ReadonlyMap<string, Rect>>;
-  /** A screen reader's double tap. */
-  onActivate?(widget: Widget): void;
+  /** Null until the widget's batch is drawn. */
+  dataSource: Observable<WidgetDataSource | null>;
 }
 
 export const CanvasWidget = memo(function CanvasWidget(
   props: CanvasWidgetProps,
 ): ReactElement | null {
-  const { widget, panelBackground, zoom, visibleRect, previewRects, onActivate } = props;
+  const { widget, panelBackground, zoom, visibleRect, previewRects } = props;
+  const source = useObservable(props.dataSource);
   const previewRect = useSyncExternalStore(previewRects.subscribe, () =>
     previewRects.get().get(widget.id),
   );
@@ -31,7 +34,7 @@ export const CanvasWidget = memo(function CanvasWidget(
     [widget, w, h],
   );
 
-  if (!intersectRects(rect, visibleRect)) return null;
+  if (!source || !intersectRects(rect, visibleRect)) return null;
   return (
     <WidgetView
       widget={drawnWidget}
@@ -39,7 +42,7 @@ export const CanvasWidget = memo(function CanvasWidget(
       y={y}
       panelBackground={panelBackground}
       scale={zoom}
-      onActivate={onActivate}
+      source={source}
       visibleRect={isOversized ? visibleRect : undefined}
     />
   );

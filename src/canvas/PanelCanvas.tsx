@@ -14,19 +14,19 @@ import type { Clock } from '../domain/clock';
 import { useObservable } from '../hooks/useObservable';
 import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { WidgetDataContext } from '../widgets/WidgetDataContext';
 import type { WidgetDataSource } from '../widgets/WidgetDataSource';
 import type { CanvasTouchHandler } from './canvasTouch';
 import { PanelLayers, type PanelLayersProps } from './PanelLayers';
 import { TouchRouter } from './TouchRouter';
 import { useCanvasGesture } from './useCanvasGesture';
+import { useSourceDispatcher } from './useSourceDispatcher';
 import { ZoomPill } from './ZoomPill';
 
 const PAGE_MARGIN = spacing.md;
 /** The window's new size and the layouts that follow from it arrive in any order within this time. */
 const ROTATION_DURATION_MS = 500;
 
-export interface PanelCanvasProps extends PanelLayersProps {
+export interface PanelCanvasProps extends Omit<PanelLayersProps, 'dataSource' | 'areWidgetsReady'> {
   clock: Clock;
   dataSource: WidgetDataSource;
   onTouchStart: CanvasTouchHandler;
@@ -45,6 +45,14 @@ export function PanelCanvas(props: PanelCanvasProps): ReactElement {
   const { colors } = useTheme();
   const { left, right, bottom } = useSafeAreaInsets();
   const canvasSize = useObservable(controller.canvasSize);
+  const isLaidOut = canvasSize.w > 0;
+  const { dispatcher, areWidgetsReady } = useSourceDispatcher({
+    clock,
+    panelId: panel.id,
+    dataSource,
+    isEditing,
+    isLaidOut,
+  });
   const panelSize = useMemo(
     () => ({ w: panel.width, h: panel.height }),
     [panel.width, panel.height],
@@ -64,7 +72,11 @@ export function PanelCanvas(props: PanelCanvasProps): ReactElement {
     canvasSize,
   });
 
-  useLayoutEffect(() => router.setTouchHandler(onTouchStart), [router, onTouchStart]);
+  // A control that cannot be seen must not write.
+  useLayoutEffect(
+    () => router.setTouchHandler(areWidgetsReady ? onTouchStart : () => null),
+    [router, areWidgetsReady, onTouchStart],
+  );
   useLayoutEffect(
     () => () => router.cancelSessions(),
     [router, panel.id, isEditing, isInForeground],
@@ -98,17 +110,22 @@ export function PanelCanvas(props: PanelCanvasProps): ReactElement {
   return (
     <View
       testID="panel-canvas"
+      aria-busy={!areWidgetsReady}
       onLayout={handleLayout}
       style={[styles.canvas, { backgroundColor: isEditing ? colors.canvas : panel.background }]}
     >
       <GestureDetector gesture={gesture}>
         <View collapsable={false} onTouchEnd={consumeTouch} style={styles.canvas}>
-          <WidgetDataContext value={dataSource}>
-            {canvasSize.w > 0 && <PanelLayers {...layerProps} />}
-          </WidgetDataContext>
+          {isLaidOut && (
+            <PanelLayers
+              {...layerProps}
+              dataSource={dispatcher}
+              areWidgetsReady={areWidgetsReady}
+            />
+          )}
         </View>
       </GestureDetector>
-      {canvasSize.w > 0 && (
+      {isLaidOut && (
         <ZoomPill controller={controller} clock={clock} isHiddenWhenIdle={!isEditing} />
       )}
     </View>

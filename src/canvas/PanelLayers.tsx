@@ -11,16 +11,18 @@ import { PanelOutline } from './PanelOutline';
 import type { ViewportController } from './ViewportController';
 import { WidgetLayer } from './WidgetLayer';
 
-export interface PanelLayersProps extends Pick<CanvasWidgetProps, 'previewRects' | 'onActivate'> {
+export interface PanelLayersProps extends Pick<CanvasWidgetProps, 'previewRects' | 'dataSource'> {
   panel: Panel;
   controller: ViewportController;
   /** Shows the grid, and the panel as a page on a desk. */
   isEditing: boolean;
+  /** Until they are, the outline stands in for the widgets. */
+  areWidgetsReady: boolean;
   overlay?: ReactNode;
 }
 
 export function PanelLayers(props: PanelLayersProps): ReactElement {
-  const { panel, controller, isEditing, overlay, ...widgetProps } = props;
+  const { panel, controller, isEditing, areWidgetsReady, overlay, ...widgetProps } = props;
   const { liveViewport } = controller;
   const viewport = useObservable(controller.viewport);
   const canvasFrame = useObservable(controller.canvasFrame);
@@ -60,9 +62,12 @@ export function PanelLayers(props: PanelLayersProps): ReactElement {
         <PanelOutline rects={panel.widgets} scale={outlineScale} {...outlineSize} />
       </View>
       <View
+        aria-hidden={!areWidgetsReady}
+        collapsable={false}
         style={[
           styles.layer,
           { width: canvasFrame.w, height: canvasFrame.h, transform: inverseTransform },
+          !areWidgetsReady && styles.hidden,
         ]}
       >
         <WidgetLayer
@@ -81,5 +86,6 @@ export function PanelLayers(props: PanelLayersProps): ReactElement {
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
   page: { boxShadow: '0 2px 12px rgba(15, 23, 42, 0.22)' },
+  hidden: { opacity: 0 },
   overlay: { pointerEvents: 'none' },
 });

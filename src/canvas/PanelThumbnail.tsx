@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { intersectRects } from '../domain/geometry';
 import type { Panel } from '../domain/panel';
 import type { ProjectDocument } from '../domain/projectDocument';
-import { WidgetDataContext } from '../widgets/WidgetDataContext';
 import { WidgetView } from '../widgets/WidgetView';
 import { PanelOutline } from './PanelOutline';
 import { useProjectDataSource } from './useProjectDataSource';
@@ -37,18 +36,17 @@ export const PanelThumbnail = memo(function PanelThumbnail({
       {widgets.length > MAX_DRAWN_WIDGET_COUNT ? (
         <PanelOutline rects={widgets} scale={scale} w={width} h={height} />
       ) : (
-        <WidgetDataContext value={dataSource}>
-          {widgets.map((widget) => (
-            <WidgetView
-              key={widget.id}
-              isDecorative
-              widget={widget}
-              panelBackground={panel.background}
-              scale={scale}
-              visibleRect={widget.h > visibleRect.h ? visibleRect : undefined}
-            />
-          ))}
-        </WidgetDataContext>
+        widgets.map((widget) => (
+          <WidgetView
+            key={widget.id}
+            isDecorative
+            source={dataSource}
+            widget={widget}
+            panelBackground={panel.background}
+            scale={scale}
+            visibleRect={widget.h > visibleRect.h ? visibleRect : undefined}
+          />
+        ))
       )}
     </View>
   );

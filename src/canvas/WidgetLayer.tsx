@@ -8,7 +8,7 @@ import { DotGrid } from './DotGrid';
 import { PANEL_MARK_COLOR } from './PanelOutline';
 import { toPanelRect, toScreenRect, type Viewport } from './viewport';
 
-interface WidgetLayerProps extends Pick<CanvasWidgetProps, 'previewRects' | 'onActivate'> {
+interface WidgetLayerProps extends Pick<CanvasWidgetProps, 'previewRects' | 'dataSource'> {
   panel: Panel;
   viewport: Viewport;
   /** The area to draw, in screen coordinates. */

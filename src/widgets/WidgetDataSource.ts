@@ -1,8 +1,10 @@
 // Everything that a widget shows besides its own props.
 import type { Alarm } from '../domain/alarm';
+import type { CancelTimer } from '../domain/clock';
 import type { MessageKey } from '../domain/message';
 import type { Tag } from '../domain/tag';
 import type { TagValueSource, TrendSample } from '../runtime/tagValue';
+import type { Widget } from './definitions';
 
 export type Translate = (key: MessageKey, params?: { amount: number }) => string;
 
@@ -29,6 +31,10 @@ export interface LiveWidgetData extends TagValueSource {
   /** Compared field by field, so it may be a new object on each call. */
   getStatus(widgetId: string): WidgetStatus;
   subscribeToStatus(widgetId: string, listener: () => void): () => void;
+  /** Calls listener once: when the tags of the open panel have been read, or after a timeout. */
+  waitForValues(listener: () => void): CancelTimer;
+  /** A screen reader's double tap, which reaches no touch handler. */
+  activateWidget(widget: Widget): void;
 }
 
 /** A new source renders every widget again, and remounts none. */

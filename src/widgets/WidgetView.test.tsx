@@ -7,7 +7,6 @@ import { buildWidget } from '../../test/documentBuilders';
 import { createObservable } from '../domain/observable';
 import { createI18n } from '../locales/createI18n';
 import { getWidgetDefinition, WIDGET_TYPES } from './definitions';
-import { WidgetDataContext } from './WidgetDataContext';
 import { WidgetView } from './WidgetView';
 
 jest.mock('@expo/vector-icons/MaterialIcons', () => 'MaterialIcons');
@@ -57,11 +56,15 @@ function renderWidget(
   const onRender = jest.fn();
   render(
     <I18nextProvider i18n={i18n}>
-      <WidgetDataContext value={source}>
-        <Profiler id="widget" onRender={onRender}>
-          <WidgetView widget={widget} panelBackground="#e9edf2" scale={1} {...viewProps} />
-        </Profiler>
-      </WidgetDataContext>
+      <Profiler id="widget" onRender={onRender}>
+        <WidgetView
+          widget={widget}
+          source={source}
+          panelBackground="#e9edf2"
+          scale={1}
+          {...viewProps}
+        />
+      </Profiler>
     </I18nextProvider>,
   );
   onRender.mockClear();

@@ -10,12 +10,13 @@ import { WidgetFrame } from './frame/WidgetFrame';
 import { createAccessibilityLabel, describeValue, getDrawnState } from './reading/describeReading';
 import { useWidgetReading } from './reading/useWidgetReading';
 import type { WidgetContent } from './widgetComponent';
-import { useWidgetDataSource } from './WidgetDataContext';
+import type { WidgetDataSource } from './WidgetDataSource';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 export interface WidgetViewProps {
   widget: Widget;
+  source: WidgetDataSource;
   panelBackground: string;
   scale: number;
   /** Replace the widget's position during a drag, which then moves it without drawing it again. */
@@ -25,12 +26,10 @@ export interface WidgetViewProps {
   visibleRect?: Rect;
   /** Part of a picture, so it has no role or label of its own. */
   isDecorative?: boolean;
-  /** A screen reader's double tap, which reaches no touch handler. */
-  onActivate?(widget: Widget): void;
 }
 
 function createAccessibilityProps(
-  { widget, onActivate }: WidgetViewProps,
+  widget: Widget,
   { caption, valueText, unit, reading, source }: WidgetContent,
 ): ViewProps {
   const valueWithUnit = unit ? `${valueText} ${unit}` : valueText;
@@ -43,16 +42,16 @@ function createAccessibilityProps(
     const state = getDrawnState(reading, widget.props);
     props['aria-checked'] = state === 'neither' ? 'mixed' : state === 'on';
   }
-  if (onActivate) {
+  const { live } = source;
+  if (live) {
     props.accessibilityActions = ACTIVATE_ACTIONS;
-    props.onAccessibilityAction = () => onActivate(widget);
+    props.onAccessibilityAction = () => live.activateWidget(widget);
   }
   return props;
 }
 
 export const WidgetView = memo(function WidgetView(props: WidgetViewProps): ReactElement {
-  const { widget, panelBackground, scale, visibleRect, x = widget.x, y = widget.y } = props;
-  const source = useWidgetDataSource();
+  const { widget, source, panelBackground, scale, visibleRect, x = widget.x, y = widget.y } = props;
   const staticContent = useMemo(
     () => createStaticContent(widget, panelBackground, source),
     [widget, panelBackground, source],
@@ -75,7 +74,7 @@ export const WidgetView = memo(function WidgetView(props: WidgetViewProps): Reac
   );
 
   return (
-    <View {...(!props.isDecorative && createAccessibilityProps(props, content))} style={style}>
+    <View {...(!props.isDecorative && createAccessibilityProps(widget, content))} style={style}>
       <DrawingContext value={surface}>
         <WidgetFrame widget={widget} content={content} />
       </DrawingContext>

@@ -10,8 +10,9 @@ export class CanvasPage {
 
   constructor(private readonly page: Page) {}
 
-  /** Where the whole panel is on the page. */
+  /** Where the whole panel is on the page, once its widgets take touches. */
   async getPanelRect(): Promise<Rect> {
+    await this.page.locator('[data-testid=panel-canvas][aria-busy=false]').last().waitFor();
     const box = await this.page.getByTestId('panel-frame').last().boundingBox();
     if (!box) throw new Error('panel-frame has no bounding box');
     return { x: box.x, y: box.y, w: box.width, h: box.height };

@@ -50,7 +50,6 @@ export function PanelWorkspace({ isEditing, ...props }: PanelWorkspaceProps): Re
           isInForeground={isAppActive && isFocused}
           overlay={slots.canvasOverlay}
           onTouchStart={slots.onTouchStart}
-          onActivate={runMode.activateWidget}
         />
         {slots.rightPane}
       </View>

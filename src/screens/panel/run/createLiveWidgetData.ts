@@ -6,6 +6,8 @@ import type { RuntimeSession } from '../../../runtime/runtimeSession';
 import { listMarkedTagIds } from '../../../services/alarms/alarmWidgets';
 import type { LiveWidgetData } from '../../../widgets/WidgetDataSource';
 import { isControl } from '../../../widgets/widgetOperations';
+import type { ControlCommands } from './ControlCommands';
+import { waitForPanelValues } from './waitForPanelValues';
 import type { WidgetStatuses } from './WidgetStatuses';
 
 const TICK_INTERVAL_MS = 1000;
@@ -30,12 +32,17 @@ function createTicker(clock: Clock): LiveWidgetData['subscribeToTime'] {
   };
 }
 
-export function createLiveWidgetData(
-  session: RuntimeSession,
-  document: ProjectDocument,
-  statuses: WidgetStatuses,
-  clock: Clock,
-): LiveWidgetData {
+interface LiveDataOptions {
+  clock: Clock;
+  commands: ControlCommands;
+  document: ProjectDocument;
+  statuses: WidgetStatuses;
+  getCurrentSession(): RuntimeSession | null;
+}
+
+export function createLiveWidgetData(options: LiveDataOptions): LiveWidgetData {
+  const { clock, commands, document, statuses, getCurrentSession } = options;
+  const { session } = commands;
   const widgets = document.panels.flatMap((panel) => panel.widgets);
   const markedTagIds = new Map(widgets.map((widget) => [widget.id, listMarkedTagIds(widget)]));
   const controls = widgets.filter(isControl);
@@ -46,9 +53,16 @@ export function createLiveWidgetData(
     return tagId ? session.observePendingWrite(tagId) : undefined;
   }
 
+  /** A session that stops makes every tag Bad. Drawing that would hold up design mode. */
+  function guardListener(listener: () => void): () => void {
+    return () => {
+      if (getCurrentSession() === session) listener();
+    };
+  }
+
   return {
     getValue: (tagId) => session.getValue(tagId),
-    subscribe: (tagId, listener) => session.subscribe(tagId, listener),
+    subscribe: (tagId, listener) => session.subscribe(tagId, guardListener(listener)),
     getTrendSamples: (tagId) => session.trends.getSamples(tagId),
     getWallMs: () => clock.getWallMs(),
     subscribeToTime: createTicker(clock),
@@ -64,8 +78,10 @@ export function createLiveWidgetData(
         observePendingWrite(widgetId),
         session.writeBlock,
         session.alarms.entries,
-      ].map((observable) => observable?.subscribe(listener));
+      ].map((observable) => observable?.subscribe(guardListener(listener)));
       return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
     },
+    waitForValues: (listener) => waitForPanelValues(session, document, clock, listener),
+    activateWidget: (widget) => commands.activate(widget),
   };
 }

@@ -5,7 +5,6 @@ import { IconButton } from '../../../components/IconButton';
 import { useAppServices } from '../../../hooks/useAppServices';
 import { useCopyExample } from '../../../hooks/useCopyExample';
 import { useSetting } from '../../../hooks/useSetting';
-import type { Widget } from '../../../widgets/definitions';
 import type { LiveWidgetData } from '../../../widgets/WidgetDataSource';
 import { SimulationBanner } from '../../simulation/SimulationBanner';
 import type { PanelModeContext, PanelModeSlots } from '../panelMode';
@@ -27,7 +26,6 @@ import { WidgetStatuses } from './WidgetStatuses';
 
 interface RunMode extends PanelModeSlots {
   liveData: LiveWidgetData | undefined;
-  activateWidget: ((widget: Widget) => void) | undefined;
 }
 
 export function useRunMode(context: PanelModeContext): RunMode {
@@ -36,7 +34,7 @@ export function useRunMode(context: PanelModeContext): RunMode {
   const { clock, feedback, operatorLock } = useAppServices();
   const copyExample = useCopyExample();
   const isKeepAwakeEnabled = useSetting('isKeepAwakeEnabled');
-  const session = useRuntimeSession(document, panel.id, isActive);
+  const { session, getCurrentSession } = useRuntimeSession(document, panel.id, isActive);
   const commands = useControlCommands(session, context);
   useWriteBlock(session, document);
   useFitAroundBanners(context, commands);
@@ -44,10 +42,12 @@ export function useRunMode(context: PanelModeContext): RunMode {
   const alarms = useRunAlarms(session, context);
   const [statuses] = useState(() => new WidgetStatuses());
   const liveData = useMemo(
-    () => (session ? createLiveWidgetData(session, document, statuses, clock) : undefined),
-    [clock, document, session, statuses],
+    () =>
+      commands
+        ? createLiveWidgetData({ clock, commands, document, statuses, getCurrentSession })
+        : undefined,
+    [clock, commands, document, getCurrentSession, statuses],
   );
-  const activateWidget = useMemo(() => commands?.activate.bind(commands), [commands]);
 
   async function openDesigner(): Promise<void> {
     if (!(await operatorLock.authorize('unlock'))) return;
@@ -62,7 +62,6 @@ export function useRunMode(context: PanelModeContext): RunMode {
 
   return {
     liveData,
-    activateWidget,
     header: (
       <>
         <RunHeader

@@ -5,12 +5,18 @@ import type { ProjectDocument } from '../../../domain/projectDocument';
 import { useAppServices } from '../../../hooks/useAppServices';
 import type { RuntimeSession } from '../../../runtime/runtimeSession';
 
-/** Layout effects, so that no frame shows run mode with the sample values of design mode. */
+interface SessionState {
+  session: RuntimeSession | null;
+  /** Null from just before the session stops, also for callers that have not rendered since. */
+  getCurrentSession(): RuntimeSession | null;
+}
+
+/** Layout effects, so that the first frame of run mode has its session. */
 export function useRuntimeSession(
   document: ProjectDocument,
   panelId: string,
   isRunning: boolean,
-): RuntimeSession | null {
+): SessionState {
   const { runtime, trendHistory } = useAppServices();
   const [currentSession] = useState(() => createObservable<RuntimeSession | null>(null));
   const startSession = useEffectEvent(() => {
@@ -32,7 +38,8 @@ export function useRuntimeSession(
   useLayoutEffect(() => currentSession.get()?.openPanel(panelId), [currentSession, panelId]);
 
   // Null from the first render of design mode, which saves a second render of the whole screen.
-  return useSyncExternalStore(currentSession.subscribe, () =>
+  const session = useSyncExternalStore(currentSession.subscribe, () =>
     isRunning ? currentSession.get() : null,
   );
+  return { session, getCurrentSession: currentSession.get };
 }

@@ -15,7 +15,6 @@ import { PanelEditor } from '../../../../designer/PanelEditor';
 import { createObservable } from '../../../../domain/observable';
 import { useObservable } from '../../../../hooks/useObservable';
 import { createI18n } from '../../../../locales/createI18n';
-import { WidgetDataContext } from '../../../../widgets/WidgetDataContext';
 import { DesignerUi } from '../DesignerUi';
 import { SelectionOverlay } from '../SelectionOverlay';
 import { startDesignTouch } from './startDesignTouch';
@@ -53,26 +52,26 @@ function renderCanvas({ widgetCount = 3, zoom = 1 } = {}) {
   };
   // A widget looks up its tag each time that it renders.
   const renderedIds = new Set();
-  const dataSource = {
+  const dataSource = createObservable({
     getTag: (tagId) => (renderedIds.add(tagId), buildTag()),
     translate: (key) => key,
     decimalSeparator: '.',
-  };
+  });
 
   function Canvas() {
     const viewportController = useViewportController();
     const [panel] = useObservable(document).panels;
     const designer = Object.assign(context, { panel, viewportController });
     return (
-      <WidgetDataContext value={dataSource}>
-        <PanelLayers
-          isEditing
-          panel={panel}
-          controller={viewportController}
-          previewRects={context.previewRects}
-          overlay={<SelectionOverlay designer={designer} />}
-        />
-      </WidgetDataContext>
+      <PanelLayers
+        isEditing
+        areWidgetsReady
+        dataSource={dataSource}
+        panel={panel}
+        controller={viewportController}
+        previewRects={context.previewRects}
+        overlay={<SelectionOverlay designer={designer} />}
+      />
     );
   }
   render(
