@@ -4,7 +4,7 @@ import type { Point } from '../domain/geometry';
 import type { CanvasTouch, CanvasTouchHandler, TouchSession } from './canvasTouch';
 
 /** Screen points that a finger may move and still be a tap. */
-export const TAP_TOLERANCE = 10;
+const TAP_TOLERANCE = 10;
 export const LONG_PRESS_MS = 400;
 
 interface Finger {

@@ -1,8 +1,8 @@
 // Viewport arithmetic. "Screen" coordinates are points from the canvas's top left corner.
 import { clamp, type Point, type Rect, type Size } from '../domain/geometry';
 
-export const MIN_ZOOM = 0.1;
-export const MAX_ZOOM = 8;
+const MIN_ZOOM = 0.1;
+const MAX_ZOOM = 8;
 /** Points of the panel that stay on screen in each direction, so that it cannot be lost. */
 const MIN_VISIBLE_LENGTH = 96;
 

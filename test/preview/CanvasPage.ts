@@ -2,6 +2,8 @@
 import type { CDPSession, Page } from '@playwright/test';
 import type { Point, Rect } from '../../src/domain/geometry';
 
+/** A canvas whose widgets are visible and take touches. */
+export const READY_CANVAS_SELECTOR = '[data-testid=panel-canvas][aria-busy=false]';
 const MOVE_STEP_COUNT = 8;
 
 export class CanvasPage {
@@ -12,7 +14,7 @@ export class CanvasPage {
 
   /** Where the whole panel is on the page, once its widgets take touches. */
   async getPanelRect(): Promise<Rect> {
-    await this.page.locator('[data-testid=panel-canvas][aria-busy=false]').last().waitFor();
+    await this.page.locator(READY_CANVAS_SELECTOR).last().waitFor();
     const box = await this.page.getByTestId('panel-frame').last().boundingBox();
     if (!box) throw new Error('panel-frame has no bounding box');
     return { x: box.x, y: box.y, w: box.width, h: box.height };

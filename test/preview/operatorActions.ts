@@ -1,13 +1,14 @@
 // Steps through Runtime's bell, menu and PIN pad, for specs.
 import type { Locator } from '@playwright/test';
 import type { AppPage } from './AppPage';
+import { READY_CANVAS_SELECTOR } from './CanvasPage';
 import { expect } from './fixtures';
 
 export const PIN = '2580';
 
-/** Not its twin in a thumbnail of the screens below. */
+/** Not its twin in a thumbnail of the screens below, and not while the outline stands in for it. */
 export function findWidget(app: AppPage, label: string | RegExp): Locator {
-  return app.page.getByTestId('panel-canvas').getByLabel(label, { exact: true });
+  return app.page.locator(READY_CANVAS_SELECTOR).getByLabel(label, { exact: true });
 }
 
 export function findBell(app: AppPage): Locator {
