@@ -2,7 +2,7 @@
 import type { Page } from '@playwright/test';
 import { buildConnection, buildDocument, buildPanel, buildTag } from '../documentBuilders';
 import type { AppPage } from './AppPage';
-import { CanvasPage } from './CanvasPage';
+import { CanvasPage, READY_CANVAS_SELECTOR } from './CanvasPage';
 import { expect } from './fixtures';
 
 const PUMP_TAGS = [1, 2].flatMap((number) => [
@@ -25,13 +25,13 @@ export async function openDesigner(app: AppPage, panels = [buildPanel()], port =
   await app.open({ projects: [buildDocument({ panels, connections })] });
   await app.openProject('Test rig');
   await app.tap('Design Overview');
-  await expect(app.page.getByTestId('panel-frame')).toBeVisible();
+  await expect(app.page.locator(READY_CANVAS_SELECTOR)).toBeVisible();
   return new CanvasPage(app.page);
 }
 
 /** The accessible name of a widget starts with its caption. */
 export function findWidgets(app: AppPage, name: RegExp) {
-  return app.page.getByTestId('panel-frame').getByLabel(name);
+  return app.page.locator(READY_CANVAS_SELECTOR).getByLabel(name);
 }
 
 export async function getCenter(locator) {
