@@ -10,6 +10,7 @@ function createButton(buttonMode: string, tagId = 'motor') {
 const slider = { type: 'slider', bindings: { value: 'speed' } };
 const states = [1, 0, 2].map((value) => ({ value }));
 const selector = { type: 'selector', props: { states }, bindings: { value: 'speed' } };
+const BAD_RESULT = { quality: 'Bad', reason: { key: 'runtime.value.noData' } } as const;
 const pressAndRelease = [
   ['motor', true],
   ['motor', false],
@@ -126,6 +127,41 @@ test('a selector writes the value of the tapped position', async () => {
   expect(device.writes).toEqual([['speed', 2]]);
 });
 
+test('a selector on a Bool tag does not write a third position as on', async () => {
+  const { tap, device, events } = await startTestPanel([
+    { ...selector, bindings: { value: 'motor' } },
+  ]);
+  await tap(220);
+  expect(device.writes).toEqual([]);
+  expect(events).toMatchObject([{ outcome: { reason: { key: 'faults.valueDoesNotFit' } } }]);
+});
+
+test('a switch that turns off under the finger is not turned on again', async () => {
+  const testRuntime = createTestRuntime();
+  testRuntime.device.values.set('motor', true);
+  const run = await startTestPanel([{ type: 'switch', bindings: { value: 'motor' } }], {
+    testRuntime,
+  });
+  const finger = run.press();
+  run.device.values.set('motor', false);
+  await run.clock.advance(500);
+  finger.lift();
+  await run.clock.advance(0);
+  expect([run.device.writes, run.messageKeys]).toEqual([[], ['run.confirmation.stateChanged']]);
+});
+
+test('a touch that began on a hatched selector writes nothing', async () => {
+  const testRuntime = createTestRuntime();
+  testRuntime.device.results.set('speed', BAD_RESULT);
+  const { press, clock, device } = await startTestPanel([selector], { testRuntime });
+  const finger = press();
+  device.results.delete('speed');
+  await clock.advance(500);
+  finger.lift();
+  await clock.advance(0);
+  expect(device.writes).toEqual([]);
+});
+
 describe('a slider', () => {
   function startSlider() {
     const testRuntime = createTestRuntime();
@@ -141,6 +177,21 @@ describe('a slider', () => {
     finger.lift();
     await clock.advance(0);
     expect(device.writes).toEqual([['speed', 75]]);
+  });
+
+  test.each([
+    ['moves on', [174]],
+    ['rests', []],
+  ])('writes nothing if it becomes Bad during a drag that %s', async (_name, positions) => {
+    const { press, clock, device, messageKeys } = await startSlider();
+    const finger = press(124);
+    finger.moveTo(150);
+    device.results.set('speed', BAD_RESULT);
+    await clock.advance(500);
+    positions.forEach((x) => finger.moveTo(x));
+    finger.lift();
+    await clock.advance(0);
+    expect([device.writes, messageKeys]).toEqual([[], ['widgets.refusals.stateUnknown']]);
   });
 
   test('pans when the drag starts away from its thumb', async () => {

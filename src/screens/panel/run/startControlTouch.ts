@@ -5,6 +5,7 @@ import type { Clock } from '../../../domain/clock';
 import { clamp, containsPoint, type Point } from '../../../domain/geometry';
 import type { MomentaryPress } from '../../../runtime/runtimeSession';
 import type { Widget, WidgetOf } from '../../../widgets/definitions';
+import type { ControlAction } from '../../../widgets/widgetDefinition';
 import { isControl, requiresConfirmation } from '../../../widgets/widgetOperations';
 import type { ControlCommands } from './ControlCommands';
 import type { WidgetStatuses } from './WidgetStatuses';
@@ -41,6 +42,22 @@ function createTapSession(onTap: () => void): TouchSession {
   return { onUp: onTap, onCancel: () => undefined };
 }
 
+/** A tap writes only what it meant when the finger came down: Stop must not turn into Start. */
+function finishTap(
+  widget: Widget,
+  point: Point,
+  startAction: ControlAction | null,
+  commands: ControlCommands,
+): void {
+  const action = commands.resolveAction(widget, point);
+  const isWrite = action?.kind === 'write' || action?.kind === 'toggle';
+  if (isWrite && (startAction?.kind !== action.kind || startAction.value !== action.value)) {
+    commands.refuse({ key: 'run.confirmation.stateChanged' });
+  } else {
+    commands.activate(widget, point);
+  }
+}
+
 function startMomentarySession(widget: Widget, context: ControlTouchContext): TouchSession {
   let isArmed = false;
   let press: MomentaryPress | null = null;
@@ -69,12 +86,13 @@ function startSliderSession(
   { commands, statuses, zoom }: ControlTouchContext,
 ): TouchSession {
   const startPoint = toWidgetPoint(widget, start);
+  let isDragged = false;
   let dragValue: number | undefined;
 
-  function getValueAt(x: number): number {
+  /** Undefined while the slider is hatched, which it can become in the middle of a drag. */
+  function getValueAt(x: number): number | undefined {
     const action = commands.resolveAction(widget, { x, y: startPoint.y });
-    if (action?.kind !== 'slide') throw new Error(`expected a slide, received ${action?.kind}`);
-    return action.value;
+    return action?.kind === 'slide' ? action.value : undefined;
   }
 
   function isOnThumb(): boolean {
@@ -84,10 +102,9 @@ function startSliderSession(
     const thumbValue = clamp(value, min, max);
     const grabDistance = THUMB_GRAB_DISTANCE / zoom;
     const tolerance = widget.props.step / 2;
-    return (
-      thumbValue >= getValueAt(startPoint.x - grabDistance) - tolerance &&
-      thumbValue <= getValueAt(startPoint.x + grabDistance) + tolerance
-    );
+    const lowValue = getValueAt(startPoint.x - grabDistance) ?? Infinity;
+    const highValue = getValueAt(startPoint.x + grabDistance) ?? -Infinity;
+    return thumbValue >= lowValue - tolerance && thumbValue <= highValue + tolerance;
   }
 
   const clearDragValue = (): void => statuses.update(widget.id, { dragValue: undefined });
@@ -98,12 +115,19 @@ function startSliderSession(
       return deltaX > deltaY && isOnThumb() && !commands.getBlockReason(widget);
     },
     onMove(touch) {
+      isDragged = true;
       dragValue = getValueAt(toWidgetPoint(widget, touch).x);
       statuses.update(widget.id, { dragValue });
     },
     onUp() {
-      if (dragValue === undefined) commands.activate(widget, startPoint);
-      else void commands.slide(widget, dragValue).then(clearDragValue);
+      if (!isDragged) {
+        commands.activate(widget, startPoint);
+      } else if (dragValue === undefined || getValueAt(startPoint.x) === undefined) {
+        clearDragValue();
+        commands.refuse({ key: 'widgets.refusals.stateUnknown' });
+      } else {
+        void commands.slide(widget, dragValue).then(clearDragValue);
+      }
     },
     onCancel: clearDragValue,
   };
@@ -140,7 +164,7 @@ export function startControlTouch(
   }
   const point = toWidgetPoint(widget, touch);
   const action = commands.resolveAction(widget, point);
-  let session = createTapSession(() => commands.activate(widget, point));
+  let session = createTapSession(() => finishTap(widget, point, action, commands));
   if (!action || action.kind === 'openTrend') return session;
   if (widget.type === 'slider') session = startSliderSession(widget, touch, context);
   else if (action.kind === 'momentary' && !requiresConfirmation(widget)) {
