@@ -14,6 +14,8 @@ const TAGS: Record<string, Partial<Tag>> = {
   fan: { dataType: 'Bool' },
   permit: { dataType: 'Bool' },
   speed: { dataType: 'Int16' },
+  exponent: { dataType: 'Int16' },
+  power: { dataType: 'Int16', scaleFactorTagId: 'exponent' },
   batch: { dataType: 'String', stringLength: 4 },
   locked: { dataType: 'Bool', access: 'Read' },
 };

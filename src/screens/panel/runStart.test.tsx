@@ -17,20 +17,36 @@ import { FIRST_VALUES_TIMEOUT_MS } from './run/waitForPanelValues';
 
 jest.mock('@expo/vector-icons/MaterialIcons', () => () => null);
 
-const SET_BUTTON = { type: 'button', props: { buttonMode: 'set', setValue: 1 } };
+const SET_BUTTON = {
+  type: 'button',
+  props: { buttonMode: 'set', setValue: 1 },
+  bindings: { write: 'start' },
+};
 
-/** A display of "level" below a button that sets "start". */
-async function openPanel(mode: 'design' | 'run', { isDevicePaused = false } = {}) {
+const TAGS = buildTags({
+  level: {},
+  start: {},
+  speed: { unit: 'rpm' },
+  setpoint: { unit: '%' },
+  batch: { dataType: 'String', stringLength: 4 },
+});
+const NUMERIC_INPUT = { type: 'numericInput', bindings: { value: 'speed', write: 'setpoint' } };
+
+/** A display of "level" below a control, by default a button that sets "start". */
+async function openPanel(
+  mode: 'design' | 'run',
+  { isDevicePaused = false, control = SET_BUTTON as object } = {},
+) {
   const testServices = await createTestServices();
   testServices.device.values.set('level', 7);
   testServices.device.isPaused = isDevicePaused;
   const widgets = [
-    buildWidget({ ...SET_BUTTON, x: 0, y: 0, w: 200, h: 100, bindings: { write: 'start' } }),
+    buildWidget({ ...control, x: 0, y: 0, w: 200, h: 100 }),
     buildWidget({ type: 'numericDisplay', x: 0, y: 200, bindings: { value: 'level' } }),
   ];
   const document = buildDocument({
-    panels: [buildPanel({ width: 420, height: 740, widgets })],
-    connections: [buildConnection({ tags: buildTags({ level: {}, start: {} }) })],
+    panels: [buildPanel({ width: 420, height: 740, widgets }), buildPanel({ name: 'Other' })],
+    connections: [buildConnection({ tags: TAGS })],
   });
   await renderPanelScreen(testServices, document, mode);
   layOutCanvas(740);
@@ -86,4 +102,31 @@ test('a control takes touches only once it is visible', async () => {
   await tapButton();
   await act(() => clock.advance(0));
   expect(device.writes).toEqual([['start', 1]]);
+});
+
+test('a double tap on a panel in the menu does not operate the control behind it', async () => {
+  const { clock, device } = await openPanel('run');
+  await advanceUntilDrawn(clock);
+  fireEvent.press(screen.getByLabelText('Menu'));
+  fireEvent.press(screen.getByText('Overview'));
+  await tapButton();
+  await act(() => clock.advance(0));
+  expect(device.writes).toEqual([]);
+});
+
+test('a double tap on a text input does not reach Write', async () => {
+  const control = { type: 'textInput', bindings: { value: 'batch' } };
+  const { clock, device } = await openPanel('run', { control });
+  await advanceUntilDrawn(clock);
+  await tapButton();
+  fireEvent.press(screen.getByLabelText('Write'));
+  await act(() => clock.advance(0));
+  expect(device.writes).toEqual([]);
+});
+
+test('the keypad shows the current value in the unit of the tag that is read', async () => {
+  const { clock } = await openPanel('run', { control: NUMERIC_INPUT });
+  await advanceUntilDrawn(clock);
+  await tapButton();
+  expect(screen.getByText(/^Now/)).toHaveTextContent('Now 0.0 rpm');
 });

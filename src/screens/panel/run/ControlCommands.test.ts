@@ -134,6 +134,17 @@ describe('the keypad', () => {
     await submission;
     expect(device.writes).toEqual([['speed', 32_767]]);
   });
+
+  test('does not write another limit than the confirmed one', async () => {
+    const run = await startTestPanel([{ ...numericInput, bindings: { value: 'power' } }]);
+    await run.tap();
+    const submission = run.commands.submitEntry(run.commands.entry.get()!, 500_000);
+    run.device.values.set('exponent', 1);
+    await run.clock.advance(500);
+    run.commands.confirmation.get()!.answer(true);
+    await submission;
+    expect([run.device.writes, run.messageKeys]).toEqual([[], ['run.confirmation.stateChanged']]);
+  });
 });
 
 test('a screen reader picks the position of a selector from a list', async () => {

@@ -4,6 +4,7 @@ import type { TagEntry, TagIndex } from '../../../domain/documentQueries';
 import type { Point } from '../../../domain/geometry';
 import type { Message } from '../../../domain/message';
 import { createObservable } from '../../../domain/observable';
+import type { Tag } from '../../../domain/tag';
 import { getWriteTagId } from '../../../domain/widgetBase';
 import type { WriteOutcome } from '../../../drivers/driver';
 import { getProtocolDefinition } from '../../../drivers/registry';
@@ -65,6 +66,10 @@ export class ControlCommands {
 
   getValue({ bindings }: Widget): TagValue | undefined {
     return bindings.value ? this.session.getValue(bindings.value) : undefined;
+  }
+
+  getValueTag({ bindings }: Widget): Tag | undefined {
+    return this.tagIndex.get(bindings.value ?? '')?.tag;
   }
 
   /** point is in panel pixels from the widget's top left corner. */
@@ -232,13 +237,19 @@ export class ControlCommands {
     await this.session.writeTag({ ...createWriteRequest(control, value), stateTagId });
   }
 
-  /** Null if the user declined. */
+  /** Null if the user declined, or confirmed a value that is no longer the one to be written. */
   private async write(control: Control | Entry, value: DisplayValue): Promise<WriteOutcome | null> {
     const request = createWriteRequest(control, value);
     const check = this.session.checkWrite(request);
     const isClamped = check.isAllowed && check.adjustment === 'clamped';
     if (check.isAllowed && (isClamped || requiresConfirmation(control.widget))) {
       if (!(await this.confirm(control, check.value, isClamped ? value : undefined))) return null;
+      // A new scale factor changes what the value is clamped or rounded to.
+      const currentCheck = this.session.checkWrite(request);
+      if (currentCheck.isAllowed && currentCheck.value !== check.value) {
+        this.refuse({ key: 'run.confirmation.stateChanged' });
+        return null;
+      }
     }
     return this.session.writeTag({ ...request, isClampAccepted: isClamped });
   }

@@ -5,11 +5,14 @@ import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/fields/TextField';
 import { useFormatMessage } from '../../../hooks/useFormatMessage';
 import { useEntryStatus, type EntrySheetProps } from './useEntryStatus';
+import { useIsArmed } from './useIsArmed';
 
 export function TextEntryForm({ entry, commands }: EntrySheetProps): ReactElement {
   const { t } = useTranslation();
   const formatMessage = useFormatMessage();
   const { isPending } = useEntryStatus({ entry, commands });
+  // The sheet opens under the finger with Write enabled, even for an empty text.
+  const isArmed = useIsArmed();
   const [text, setText] = useState(() => String(commands.getValue(entry.widget)?.value ?? ''));
   const check = commands.checkEntry(entry, text);
   const maxLength = commands.getMaxTextLength(entry);
@@ -27,7 +30,7 @@ export function TextEntryForm({ entry, commands }: EntrySheetProps): ReactElemen
       />
       <Button
         label={t('run.entry.write')}
-        isDisabled={!check.isAllowed}
+        isDisabled={!check.isAllowed || !isArmed}
         isBusy={isPending}
         onPress={() => void commands.submitEntry(entry, text)}
       />

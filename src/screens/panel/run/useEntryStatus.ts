@@ -38,7 +38,7 @@ export function useEntryStatus({ entry, commands }: EntrySheetProps): EntryStatu
   const { t } = useTranslation();
   const { decimalSeparator } = useLocale();
   const formatMessage = useFormatMessage();
-  const formatValue = useFormatControlValue(entry);
+  const formatValue = useFormatControlValue({ ...entry, tag: commands.getValueTag(widget) ?? tag });
   const value = useTagValue(session, widget.bindings.value);
   const isPending = useObservable(session.observePendingWrite(tag.id));
   // The block reason and the text limit follow these.
