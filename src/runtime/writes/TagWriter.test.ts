@@ -197,6 +197,15 @@ describe('sending', () => {
     expect((await outcome).reason.key).toBe('runtime.write.enableOff');
   });
 
+  test('an enable tag that has become a number does not permit', async () => {
+    const { session, device, clock } = await startRun({ ...TAGS, permit: { dataType: 'Int16' } });
+    device.values.set('permit', 2);
+    await clock.advance(500);
+    expect(session.getWriteBlockReason('level', { enableTagId: 'permit' })?.key).toBe(
+      'runtime.write.enableNotGood',
+    );
+  });
+
   test('an enable tag that is true but Uncertain does not permit', async () => {
     const { session, device, clock } = await startRun();
     device.results.set('permit', { quality: 'Uncertain', value: true, reason: { key: 'x' } });

@@ -111,7 +111,7 @@ export class WriteGate {
     if (!enableTag) return { key: 'runtime.write.enableMissing' };
     const params = { name: enableTag.name };
     const { quality, value } = this.context.poller.store.getValue(enableTag.id);
-    if (quality !== 'Good' || typeof value === 'string') {
+    if (quality !== 'Good' || typeof value !== 'boolean') {
       return { key: 'runtime.write.enableNotGood', params };
     }
     if (!value) return { key: 'runtime.write.enableOff', params };
