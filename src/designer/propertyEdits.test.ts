@@ -1,4 +1,5 @@
-import { buildPanel, buildTag, buildWidget } from '../../test/documentBuilders';
+import { buildConnection, buildPanel, buildTag, buildWidget } from '../../test/documentBuilders';
+import { indexTags } from '../domain/documentQueries';
 import { bindTag } from './bindingEdits';
 import { listSharedFields, setFrameFields, setProps } from './propertyEdits';
 
@@ -11,6 +12,13 @@ test('a selection shares only the fields that every widget has', () => {
   const props = listSharedFields([dial, input], new Map()).map((field) => field.prop);
   expect(props).toContain('decimals');
   expect(props).not.toContain('thresholds');
+});
+
+test('a switch with Bool feedback shows the values that it writes to a numeric tag', () => {
+  const tags = [buildTag({ id: 'running', dataType: 'Bool' }), buildTag({ id: 'command' })];
+  const widget = buildWidget({ type: 'switch', bindings: { value: 'running', write: 'command' } });
+  const fields = listSharedFields([widget], indexTags([buildConnection({ tags })]));
+  expect(fields.map((field) => field.prop)).toContain('onValue');
 });
 
 test('changes a shared property of every selected widget', () => {

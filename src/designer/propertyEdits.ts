@@ -28,10 +28,13 @@ export function getProp(widget: Widget, prop: string): unknown {
 }
 
 function listVisibleFields(widget: Widget, tags: TagIndex): PropertyField[] {
-  const tag = tags.get(widget.bindings.value ?? '')?.tag;
-  const valueKind = tag && getDataKind(tag.dataType);
+  const kinds = [widget.bindings.value, widget.bindings.write].map((tagId) => {
+    const tag = tags.get(tagId ?? '')?.tag;
+    return tag && getDataKind(tag.dataType);
+  });
+  const hasNumericTag = kinds.includes('number');
   return getWidgetDefinition(widget.type).fields.filter(
-    (field) => field.isVisible?.(widget.props, valueKind) ?? true,
+    (field) => field.isVisible?.(widget.props, hasNumericTag) ?? true,
   );
 }
 

@@ -7,7 +7,7 @@ import {
   MAX_THRESHOLD_COUNT,
   MAX_UNIT_LENGTH,
 } from './propSchemas';
-import type { ChoiceOption, DataKind, FieldEditor, PropertyField } from './widgetDefinition';
+import type { ChoiceOption, FieldEditor, PropertyField } from './widgetDefinition';
 
 type PropName = keyof Catalog['widgets']['fields'];
 type OptionName = keyof Catalog['widgets']['options'];
@@ -15,7 +15,7 @@ type OptionName = keyof Catalog['widgets']['options'];
 interface FieldOptions {
   helpKey?: MessageKey;
   isCompact?: boolean;
-  isVisible?(props: unknown, valueKind: DataKind | undefined): boolean;
+  isVisible?(props: unknown, hasNumericTag: boolean): boolean;
 }
 
 type Field<Prop> = FieldEditor &
@@ -100,7 +100,7 @@ export const onOffValueFields = (['onValue', 'offValue'] as const).map((prop) =>
   createField('data', prop, {
     kind: 'number',
     isCompact: true,
-    isVisible: (_props, valueKind) => valueKind === 'number',
+    isVisible: (_props, hasNumericTag) => hasNumericTag,
   }),
 );
 

@@ -52,8 +52,8 @@ export type PropertyField<Props = AnyProps> = FieldEditor & {
   helpKey?: MessageKey;
   /** Adjacent compact fields share a row. */
   isCompact?: boolean;
-  /** valueKind is that of the `value` tag, and undefined while the widget has none. */
-  isVisible?(props: Props, valueKind: DataKind | undefined): boolean;
+  /** hasNumericTag: the `value` or the `write` tag is a number. */
+  isVisible?(props: Props, hasNumericTag: boolean): boolean;
 };
 
 export type ControlAction =

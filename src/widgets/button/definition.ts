@@ -69,8 +69,8 @@ export const buttonDefinition = defineWidget(propsSchema, {
     },
     ...onOffValueFields.map((field) => ({
       ...field,
-      isVisible: (props: ButtonProps, valueKind?: string) =>
-        props.buttonMode === 'toggle' && valueKind === 'number',
+      isVisible: (props: ButtonProps, hasNumericTag: boolean) =>
+        props.buttonMode === 'toggle' && hasNumericTag,
     })),
     confirmationField,
     createField('style', 'variant', {
