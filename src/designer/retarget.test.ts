@@ -2,15 +2,10 @@ import { buildConnection, buildDocument, buildTag, buildWidget } from '../../tes
 import { alarmSchema } from '../domain/alarm';
 import { getWriteTagId } from '../domain/widgetBase';
 import { copyAlarms } from './derivedAlarms';
-import {
-  listBoundTags,
-  matchTags,
-  relabelAlarmMessage,
-  replaceInLabel,
-  replaceInName,
-  retargetWidgets,
-} from './retarget';
+import { listBoundTags, matchTags, retargetWidgets } from './retarget';
 import { suggestReplacements } from './suggestReplacements';
+import { relabelAlarmMessage, replaceInLabel, replaceInName } from './textReplacement';
+import { createWidgetFromTag } from './widgetFromTag';
 
 const buildBool = (name, id = name) => buildTag({ id, name, dataType: 'Bool' });
 const document = buildDocument({
@@ -90,7 +85,33 @@ test('choosing the original connection leaves no control on its original tag', (
 test('the search and the replacement are literal text', () => {
   const rule = { searchText: '[1].', replacementText: '$&' };
   expect(replaceInName('Motor[1].Run', rule)).toBe('Motor$&Run');
-  expect(replaceInLabel('Motor 1x', rule)).toBe('Motor 1x');
+  expect(replaceInLabel('Motor 1x', rule, [])).toBe('Motor 1x');
+});
+
+test.each([
+  ['Pump_A', 'Pump_B', 'Pump A start', 'Pump B start'],
+  ['Pump_1', 'Pump_2', 'Start Pump 1', 'Start Pump 2'],
+  ['Pump_1', 'Pump_2', 'Pump_1 stopped', 'Pump_2 stopped'],
+  ['Pump1', 'Pump2', 'Feedpump 1', 'FeedPump 2'],
+  ['D1', 'D2', 'D 1: Speed 1500', 'D 2: Speed 1500'],
+  ['P10', 'P20', 'P-101', 'P-201'],
+  ['1', '2', 'Pump 1: 1500 rpm', 'Pump 2: 1500 rpm'],
+  ['1', '2', 'Pump 1: 0.1 bar, 1.5 m', 'Pump 2: 0.1 bar, 1.5 m'],
+  ['10', '20', 'Pump 101: 100 %', 'Pump 201: 100 %'],
+])('%s to %s turns the label "%s" into "%s"', (searchText, replacementText, label, expected) => {
+  expect(replaceInLabel(label, { searchText, replacementText }, ['P101_Run'])).toBe(expected);
+});
+
+test.each([
+  ['FeedTankValve', 'FeedTank', 'DayTank', 'Day tank valve'],
+  ['Pump_A', '_A', '_B', 'Pump B'],
+])('the caption made from %s follows its new tag', (name, searchText, replacementText, caption) => {
+  const rule = { ...defaultRule, searchText, replacementText };
+  const tags = [buildBool(name), buildBool(replaceInName(name, rule))];
+  const project = buildDocument({ connections: [buildConnection({ tags })] });
+  const widgets = [createWidgetFromTag(tags[0], 'lamp')];
+  const matches = matchTags(project, listBoundTags(project, widgets), rule);
+  expect(retargetWidgets(widgets, matches, rule)[0].props.caption).toBe(caption);
 });
 
 test('suggests the numbered replacement that has a match', () => {
@@ -101,8 +122,8 @@ test('suggests the numbered replacement that has a match', () => {
 });
 
 test('a copied alarm message always names its equipment', () => {
-  expect(relabelAlarmMessage('P-101 tripped', defaultRule)).toBe('P-102 tripped');
-  expect(relabelAlarmMessage('Pump tripped', defaultRule, 'Backup')).toBe(
+  expect(relabelAlarmMessage('P-101 tripped', defaultRule, [])).toBe('P-102 tripped');
+  expect(relabelAlarmMessage('Pump tripped', defaultRule, [], 'Backup')).toBe(
     'Backup P102: Pump tripped',
   );
 });
@@ -118,7 +139,7 @@ test('copies an alarm to the matched tag once', () => {
     copyAlarms(
       alarms,
       new Map([['P101_Run', 'P102_Run']]),
-      (text) => replaceInLabel(text, defaultRule),
+      (text) => replaceInLabel(text, defaultRule, []),
       () => 'new',
     );
   const copies = copyRetargetedAlarms([alarm]);

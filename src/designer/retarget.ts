@@ -5,11 +5,8 @@ import { listBindings, remapWidgetReferences } from '../domain/references';
 import type { Widget } from '../widgets/definitions';
 import { getDataKind } from '../widgets/widgetDefinition';
 import { isControl, mapWidgetTexts } from '../widgets/widgetOperations';
-
-export interface TextReplacement {
-  searchText: string;
-  replacementText: string;
-}
+import { replaceInLabel, replaceInName, type TextReplacement } from './textReplacement';
+import { createCaption } from './widgetFromTag';
 
 export interface RetargetRule extends TextReplacement {
   /** Null looks for each tag on the connection of its original. */
@@ -22,36 +19,6 @@ export type TagMatch = { source: TagEntry; targetName: string } & (
   | { outcome: 'matched'; target: TagEntry }
   | { outcome: 'unchanged' | 'notFound' | 'wrongType'; target?: undefined }
 );
-
-const EQUIPMENT_CODE = /^([a-z]+)(\d+)$/i;
-
-/** Replaces every occurrence, ignoring case. */
-export function replaceInName(name: string, rule: TextReplacement): string {
-  if (rule.searchText === '') return name;
-  const pattern = new RegExp(rule.searchText.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'gi');
-  return name.replace(pattern, () => rule.replacementText);
-}
-
-/** Labels often spell the P101 of a tag name as P-101, which becomes P-102. */
-export function replaceInLabel(label: string, rule: TextReplacement): string {
-  const search = EQUIPMENT_CODE.exec(rule.searchText);
-  const replacement = EQUIPMENT_CODE.exec(rule.replacementText);
-  if (!search || !replacement) return replaceInName(label, rule);
-  const pattern = new RegExp(`${search[1]}([-_ ]?)${search[2]}`, 'gi');
-  return label.replace(pattern, (_, separator) => `${replacement[1]}${separator}${replacement[2]}`);
-}
-
-/** A message that the rule leaves as it is gets a prefix, so that the two alarms can be told apart. */
-export function relabelAlarmMessage(
-  message: string,
-  rule: TextReplacement,
-  connectionName = '',
-): string {
-  const replacedMessage = replaceInLabel(message, rule);
-  if (replacedMessage !== message) return replacedMessage;
-  const prefix = `${connectionName} ${rule.replacementText}`.trim();
-  return prefix ? `${prefix}: ${message}` : message;
-}
 
 export function listBoundTags(document: ProjectDocument, widgets: readonly Widget[]): TagEntry[] {
   const tags = indexTags(document.connections);
@@ -101,12 +68,21 @@ export function retargetWidgets(
   const unchangedIds = new Set(
     matches.filter(({ outcome }) => outcome === 'unchanged').map(({ source }) => source.tag.id),
   );
+  const tagNames = matches.map(({ source }) => source.tag.name);
+  // "From tags" respells a name as its caption, in which the search text may no longer occur.
+  const newCaptions = new Map(
+    matches.flatMap(({ source, target }) =>
+      target ? [[createCaption(source.tag.name), createCaption(target.tag.name)]] : [],
+    ),
+  );
+  const relabelText = (text: string): string =>
+    newCaptions.get(text) ?? replaceInLabel(text, rule, tagNames);
   return widgets.map((widget) => {
     const canKeepTag = rule.keepsUnchangedTags && !isControl(widget);
     const rebound = remapWidgetReferences(widget, {
       mapTagId: (id) => newTagIds.get(id) ?? (canKeepTag && unchangedIds.has(id) ? id : null),
       mapPanelId: (id) => id,
     });
-    return mapWidgetTexts(rebound, (text) => replaceInLabel(text, rule));
+    return mapWidgetTexts(rebound, relabelText);
   });
 }

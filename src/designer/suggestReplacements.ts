@@ -1,6 +1,6 @@
 // Proposes "P101 to P102" from the tag names that exist, so that nothing has to be typed.
 import type { TagEntry } from '../domain/documentQueries';
-import type { TextReplacement } from './retarget';
+import type { TextReplacement } from './textReplacement';
 
 const MAX_SUGGESTION_COUNT = 4;
 const NAME_TOKEN = /[^\s_.\-/:[\]]+/g;

@@ -15,11 +15,11 @@ import {
   indexMatches,
   listBoundTags,
   matchTags,
-  relabelAlarmMessage,
   retargetWidgets,
   type RetargetRule,
 } from '../../../designer/retarget';
 import { suggestReplacements } from '../../../designer/suggestReplacements';
+import { relabelAlarmMessage, replaceInLabel } from '../../../designer/textReplacement';
 import type { Alarm } from '../../../domain/alarm';
 import type { ProjectDocument } from '../../../domain/projectDocument';
 import { MAX_TAG_NAME_LENGTH } from '../../../domain/tag';
@@ -32,7 +32,8 @@ export interface RetargetResult {
   /** Rebound, but still with the ids of the originals. */
   widgets: Widget[];
   alarms: Alarm[];
-  rule: RetargetRule;
+  /** Applies the rule to a text that belongs to no widget. */
+  relabelText(text: string): string;
 }
 
 interface RetargetFormProps {
@@ -45,6 +46,7 @@ export function RetargetForm({ document, widgets, onSubmit }: RetargetFormProps)
   const { t } = useTranslation();
   const { createId } = useAppServices();
   const sources = listBoundTags(document, widgets);
+  const tagNames = sources.map(({ tag }) => tag.name);
   const [suggestions] = useState(() => suggestReplacements(sources));
   const [rule, setRule] = useState<RetargetRule>({
     searchText: '',
@@ -64,7 +66,7 @@ export function RetargetForm({ document, widgets, onSubmit }: RetargetFormProps)
   const alarms = copyAlarms(
     document.alarms,
     newTagIds,
-    (message) => relabelAlarmMessage(message, rule, connectionName),
+    (message) => relabelAlarmMessage(message, rule, tagNames, connectionName),
     createId,
   );
 
@@ -158,7 +160,7 @@ export function RetargetForm({ document, widgets, onSubmit }: RetargetFormProps)
           onSubmit({
             widgets: retargetWidgets(widgets, matches, rule),
             alarms: includesAlarms ? alarms : [],
-            rule,
+            relabelText: (text) => replaceInLabel(text, rule, tagNames),
           })
         }
       />

@@ -2,7 +2,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components/Sheet';
-import { replaceInLabel } from '../../../designer/retarget';
 import { createUniqueName } from '../../../domain/createUniqueName';
 import { upsertAlarms, upsertPanel } from '../../../domain/documentEdits';
 import { duplicatePanel } from '../../../domain/duplicateProject';
@@ -32,10 +31,10 @@ export function RetargetSheet({
   const actions = useDesignerActions(designer);
   const selectedWidgets = useSelectedWidgets(designer);
 
-  async function addPanelCopy({ widgets, alarms, rule }: RetargetResult): Promise<void> {
+  async function addPanelCopy({ widgets, alarms, relabelText }: RetargetResult): Promise<void> {
     if (!(await requestAccess({ kind: 'createPanels', document }))) return;
     const usedNames = document.panels.map(({ name }) => name);
-    const name = createUniqueName(replaceInLabel(panel.name, rule).trim() || panel.name, usedNames);
+    const name = createUniqueName(relabelText(panel.name).trim() || panel.name, usedNames);
     const copy = duplicatePanel({ ...panel, widgets }, name, createId);
     if (!editProject((current) => upsertAlarms(upsertPanel(current, copy), alarms))) return;
     onClose();
