@@ -36,7 +36,12 @@ import { useTier, useTierGuard } from '../../hooks/useTierGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { addConnectionCopy } from '../../services/tags/duplicateTags';
 import { useAcceptanceGuard } from '../project-files/useAcceptanceGuard';
-import { attachTags, createConnectionDraft, isSameDevice } from './connectionDrafts';
+import {
+  attachTags,
+  changeDraftProtocol,
+  createConnectionDraft,
+  isSameDevice,
+} from './connectionDrafts';
 import { EthernetIpFields } from './EthernetIpFields';
 import { ModbusFields } from './ModbusFields';
 import { OpcUaFields } from './opcua/OpcUaFields';
@@ -98,7 +103,7 @@ export function ConnectionFormScreen({
 
   function changeProtocol(newProtocol: Protocol): void {
     if (newProtocol === protocol) return;
-    const draft = createConnectionDraft(newProtocol, form.getValues() as Connection);
+    const draft = changeDraftProtocol(newProtocol, form.getValues() as Connection, defaultValues);
     form.reset(draft, { keepDefaultValues: true });
   }
 

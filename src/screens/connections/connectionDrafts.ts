@@ -21,6 +21,20 @@ export function createConnectionDraft(
   return { ...defaults, name, host: protocol === 'Simulated' ? '' : host, pollMs };
 }
 
+/**
+ * The form's values after a change to protocol. A return to the protocol of initial restores its
+ * settings: its tags stay writable, and the defaults would point them at another unit or slot.
+ */
+export function changeDraftProtocol(
+  protocol: Protocol,
+  current: Connection,
+  initial: Connection,
+): Connection {
+  const draft = createConnectionDraft(protocol, current);
+  if (protocol !== initial.protocol) return draft;
+  return { ...initial, name: draft.name, pollMs: draft.pollMs, host: draft.host || initial.host };
+}
+
 /** An address can be valid in two protocols, so a change of protocol makes every tag read-only. */
 export function attachTags(values: Connection, source: Connection | undefined): Connection {
   if (!source) return values;
