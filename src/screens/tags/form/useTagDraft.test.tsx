@@ -8,9 +8,9 @@ const tag = buildTag({ dataType: 'Float32' });
 const connection = buildConnection({ tags: [tag] });
 const i18n = createI18n();
 
-function renderDraft() {
+function renderDraft(initialTag = tag) {
   return renderHook((baseTag) => useTagDraft(baseTag, connection), {
-    initialProps: tag,
+    initialProps: initialTag,
     wrapper: ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>,
   });
 }
@@ -33,4 +33,12 @@ test('an address that allows the stored data type again restores it', () => {
   act(() => result.current.update({ address: 'coil:1' }));
   act(() => result.current.update({ address: 'hr:1' }));
   expect(result.current.values.dataType).toBe('Float32');
+});
+
+test('an address that is typed back keeps the namespace and access from the device', () => {
+  const deviceFacts = { namespaceUri: 'urn:plant', isReadOnlyOnDevice: true };
+  const { result } = renderDraft({ ...tag, ...deviceFacts });
+  act(() => result.current.update({ address: `${tag.address}1` }));
+  act(() => result.current.update({ address: tag.address }));
+  expect(result.current.values).toMatchObject(deviceFacts);
 });

@@ -39,9 +39,10 @@ function completeChanges(
         ? baseTag.dataType
         : (dataTypes[0] ?? tag.dataType);
     }
-    // These were the device's facts about the old address.
-    completed.namespaceUri = undefined;
-    completed.isReadOnlyOnDevice = undefined;
+    // These are the device's facts about the stored address.
+    const isStoredAddress = changes.address.trim() === baseTag.address;
+    completed.namespaceUri = isStoredAddress ? baseTag.namespaceUri : undefined;
+    completed.isReadOnlyOnDevice = isStoredAddress ? baseTag.isReadOnlyOnDevice : undefined;
   }
   if (completed.dataType === 'String') {
     completed.stringLength = tag.stringLength ?? DEFAULT_STRING_LENGTH;
