@@ -6,7 +6,7 @@ import { useAppServices } from '../hooks/useAppServices';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Row } from './Row';
+import { ButtonRow } from './ButtonRow';
 import { Sheet } from './Sheet';
 
 /** The second half of a double tap on a menu's Delete would land on the confirm button. */
@@ -26,7 +26,7 @@ export function ConfirmationHost(): ReactElement | null {
       iconTone="danger"
       onClose={() => answer(false)}
       footer={
-        <Row>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={cancelLabel ?? t('actions.cancel')}
@@ -38,7 +38,7 @@ export function ConfirmationHost(): ReactElement | null {
             isDisabled={isDanger && !isArmed}
             onPress={() => answer(true)}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <AppText color="secondaryText">{text}</AppText>

@@ -11,6 +11,8 @@ export interface ListRowProps {
   titleLineCount?: number;
   subtitle?: string;
   subtitleLineCount?: number;
+  /** Under the subtitle, for a badge that would leave the texts too little width as trailing. */
+  badge?: ReactNode;
   icon?: IconName;
   iconColor?: keyof Colors;
   /** Text at the end of the row, such as a setting's value. */
@@ -60,6 +62,7 @@ export function ListRow(props: ListRowProps): ReactElement {
             {subtitle}
           </AppText>
         ) : null}
+        {props.badge && <View style={styles.badge}>{props.badge}</View>}
       </View>
       {value ? (
         <AppText color="secondaryText" numberOfLines={1} style={styles.value}>
@@ -96,5 +99,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
+  badge: { alignSelf: 'flex-start', marginTop: 2 },
   value: { maxWidth: '45%' },
 });

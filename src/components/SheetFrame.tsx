@@ -105,12 +105,15 @@ export function SheetFrame(props: SheetProps): ReactElement {
           {isList ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
+            >
               {children}
             </ScrollView>
           )}
         </SheetEditContext>
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </Animated.View>
     </View>
   );
@@ -143,4 +146,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: spacing.md },
+  // The gap is the footer's, so that it also parts the buttons from content that scrolls.
+  aboveFooter: { paddingBottom: spacing.xs },
+  footer: { paddingTop: spacing.md },
 }));

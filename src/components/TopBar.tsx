@@ -76,6 +76,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
   },
-  titles: { flex: 1, paddingHorizontal: spacing.xs },
+  titles: { flex: 1, padding: spacing.xs },
   title: { fontFamily: fonts.bold },
 }));

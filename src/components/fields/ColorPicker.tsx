@@ -7,6 +7,7 @@ import { DARK_PANEL_BACKGROUND, LIGHT_PANEL_BACKGROUND } from '../../domain/pane
 import { radius } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
 import { TextField } from './TextField';
@@ -65,7 +66,7 @@ export function ColorPicker({ value, onChange, isOptional }: ColorPickerProps): 
         onChange={setText}
         onSubmitEditing={applyText}
       />
-      <Row>
+      <ButtonRow>
         {isOptional && (
           <Button
             variant="secondary"
@@ -74,7 +75,7 @@ export function ColorPicker({ value, onChange, isOptional }: ColorPickerProps): 
           />
         )}
         <Button label={t('app.color.apply')} onPress={applyText} />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -42,7 +42,7 @@ export const account: Catalog['account'] = {
     text: 'Der Server sendet Ihnen per E-Mail einen Code zur Bestätigung der Adresse.',
   },
   verify: {
-    title: 'Prüfen Sie Ihre E-Mails',
+    title: 'Prüfen Sie Ihr Postfach',
     text: 'Geben Sie den Code ein, der an {{email}} gesendet wurde. Er gilt 15 Minuten. Wenn Sie schon ein Konto haben, melden Sie sich stattdessen an.',
     submit: 'E-Mail bestätigen',
     resend: 'Neuen Code senden',
@@ -60,7 +60,7 @@ export const account: Catalog['account'] = {
   devices: {
     title: 'Angemeldete Geräte',
     current: 'Dieses Gerät',
-    lastSeen: 'Zuletzt aktiv {{time}}',
+    lastSeen: 'Zuletzt aktiv: {{time}}',
     revoke: '{{name}} abmelden',
     revokeTitle: '{{name}} abmelden?',
     revokeText: 'Es synchronisiert sofort nicht mehr. Die Projekte darauf bleiben dort.',

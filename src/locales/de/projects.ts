@@ -9,7 +9,7 @@ export const projects: Catalog['projects'] = {
   deleteTitle: '{{name}} löschen?',
   deleteText:
     'Bilder, Verbindungen, Variablen und Verlauf des Projekts werden von diesem Gerät entfernt. Das lässt sich nicht rückgängig machen.',
-  edited: 'Geändert {{time}}',
+  edited: 'Geändert: {{time}}',
   empty: {
     title: 'Noch keine Projekte',
     text: 'Erstellen Sie ein Bild für Ihre SPS oder probieren Sie eines aus, das schon mit simulierten Daten läuft.',

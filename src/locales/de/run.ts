@@ -37,7 +37,7 @@ export const run: Catalog['run'] = {
       Disconnected: 'Getrennt',
       Error: 'Fehler',
     },
-    nextRetry: 'Nächster Versuch in {{seconds}} s',
+    nextRetry: 'Nächster Versuch in {{seconds}} s',
     retry: 'Jetzt versuchen',
     retryFor: '{{name}} jetzt erneut verbinden',
   },

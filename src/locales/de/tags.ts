@@ -17,6 +17,7 @@ export const tags: Catalog['tags'] = {
   limitReached:
     'Eine Verbindung fasst bis zu {{limit}} Variablen. Löschen Sie eine oder legen Sie eine weitere Verbindung an.',
   needsReview: 'Prüfen',
+  emptyText: '(leer)',
   off: 'Aus',
   on: 'Ein',
   search: 'Name oder Adresse suchen',
@@ -24,9 +25,9 @@ export const tags: Catalog['tags'] = {
   writable: 'schreibbar',
   selection: {
     start: 'Variablen auswählen',
-    all: 'Alle auswählen',
-    count_one: '{{count}} ausgewählt',
-    count_other: '{{count}} ausgewählt',
+    all: 'Alle wählen',
+    count_one: '{{count}} gewählt',
+    count_other: '{{count}} gewählt',
     access: 'Zugriff',
     makeReadOnly: 'Schreibschutz setzen',
     makeWritable: 'Schreiben erlauben',
@@ -143,6 +144,7 @@ export const tags: Catalog['tags'] = {
     title: 'Durchsuchen',
     action: 'Gerät durchsuchen',
     alreadyAdded: 'Schon vorhanden',
+    editConnection: 'Verbindung bearbeiten',
     emptyFolder: {
       title: 'Hier ist nichts',
       text: 'Das Gerät listet an dieser Stelle keine Werte auf.',

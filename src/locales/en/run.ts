@@ -34,7 +34,7 @@ export const run = {
       Disconnected: 'Disconnected',
       Error: 'Error',
     },
-    nextRetry: 'Next attempt in {{seconds}} s',
+    nextRetry: 'Next attempt in {{seconds}} s',
     retry: 'Retry now',
     retryFor: 'Retry {{name}} now',
   },

@@ -37,7 +37,7 @@ export const run: Catalog['run'] = {
       Disconnected: 'Desconectado',
       Error: 'Error',
     },
-    nextRetry: 'Próximo intento en {{seconds}} s',
+    nextRetry: 'Próximo intento en {{seconds}} s',
     retry: 'Reintentar',
     retryFor: 'Reintentar {{name}} ahora',
   },

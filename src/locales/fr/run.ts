@@ -37,7 +37,7 @@ export const run: Catalog['run'] = {
       Disconnected: 'Déconnecté',
       Error: 'Erreur',
     },
-    nextRetry: 'Prochain essai dans {{seconds}} s',
+    nextRetry: 'Prochain essai dans {{seconds}} s',
     retry: 'Réessayer',
     retryFor: 'Réessayer {{name}} maintenant',
   },

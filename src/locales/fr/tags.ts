@@ -14,6 +14,7 @@ export const tags: Catalog['tags'] = {
   limitReached:
     'Une connexion contient jusqu’à {{limit}} variables. Supprimez-en une ou ajoutez une autre connexion.',
   needsReview: 'À vérifier',
+  emptyText: '(vide)',
   off: 'Off',
   on: 'On',
   search: 'Rechercher un nom ou une adresse',
@@ -140,6 +141,7 @@ export const tags: Catalog['tags'] = {
     title: 'Explorer',
     action: 'Explorer l’appareil',
     alreadyAdded: 'Déjà ajoutée',
+    editConnection: 'Modifier la connexion',
     emptyFolder: { title: 'Rien ici', text: 'L’appareil ne liste aucune valeur à cet endroit.' },
     failed: 'Impossible d’explorer l’appareil',
     filter: 'Rechercher dans ce dossier',

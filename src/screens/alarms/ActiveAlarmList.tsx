@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
-import { Row } from '../../components/Row';
 import { useObservable } from '../../hooks/useObservable';
 import type { AlarmMonitor } from '../../runtime/alarms/alarmMonitor';
 import { needsAcknowledgement } from '../../runtime/alarms/alarmStateMachine';
@@ -67,7 +67,7 @@ export function ActiveAlarmList(props: ActiveAlarmListProps): ReactElement {
         />
       </View>
       <View style={styles.actions}>
-        <Row>
+        <ButtonRow>
           <Button
             variant="secondary"
             icon="volume-off"
@@ -80,7 +80,7 @@ export function ActiveAlarmList(props: ActiveAlarmListProps): ReactElement {
             isDisabled={unacknowledgedIds.length === 0}
             onPress={() => alarms.acknowledge(unacknowledgedIds)}
           />
-        </Row>
+        </ButtonRow>
       </View>
       {menuEntry && (
         <AlarmMenu

@@ -74,4 +74,6 @@ export function EventList({ projectId, filter = NO_FILTER, header }: EventListPr
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  skeleton: { flex: 1, overflow: 'hidden', paddingHorizontal: spacing.lg },
+});

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { formatHostAndPort } from '../../domain/params/opcUaParams';
 import { useAppServices } from '../../hooks/useAppServices';
@@ -34,7 +34,7 @@ export function TrustPromptHost(): ReactElement | null {
       iconTone={previousCertificate ? 'danger' : 'warning'}
       onClose={prompt.reject}
       footer={
-        <Row>
+        <ButtonRow>
           <Button variant="secondary" label={t('actions.cancel')} onPress={prompt.reject} />
           <Button
             variant={previousCertificate ? 'danger' : 'primary'}
@@ -45,7 +45,7 @@ export function TrustPromptHost(): ReactElement | null {
             )}
             onPress={() => void prompt.trust().catch(feedback.showError)}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       {previousCertificate ? (

@@ -10,11 +10,11 @@ import {
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { FormNumberField } from '../../components/fields/FormNumberField';
 import { FormTextField } from '../../components/fields/FormTextField';
 import { SelectField } from '../../components/fields/SelectField';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TopBar } from '../../components/TopBar';
@@ -139,7 +139,7 @@ export function ConnectionFormScreen({
   const footer = (
     <>
       {testResult && testResult !== 'running' && <TestResultNotice report={testResult} />}
-      <Row>
+      <ButtonRow>
         <Button
           variant="secondary"
           icon="network-check"
@@ -151,7 +151,7 @@ export function ConnectionFormScreen({
           label={t('actions.save')}
           onPress={form.handleSubmit((values) => save(values).catch(feedback.showError))}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { CardSection } from '../../components/CardSection';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import type { ProjectDocument } from '../../domain/projectDocument';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
@@ -29,7 +29,7 @@ export function ReplaceSheet(props: ReplaceSheetProps): ReactElement {
   const [selected, setSelected] = useState(hasChoice ? undefined : candidates[0]);
   const describe = (document: ProjectDocument): string => {
     const edited = t('projects.edited', { time: formatRelativeTime(document.project.updatedAt) });
-    return `${edited}\n${describeContents(document, t)}`;
+    return `${edited}\n${describeContents(document, t).join(' · ')}`;
   };
 
   return (
@@ -38,7 +38,7 @@ export function ReplaceSheet(props: ReplaceSheetProps): ReactElement {
       icon="difference"
       onClose={onClose}
       footer={
-        <Row>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t('projectFiles.duplicate.keepBoth')}
@@ -49,7 +49,7 @@ export function ReplaceSheet(props: ReplaceSheetProps): ReactElement {
             isDisabled={!selected}
             onPress={() => onChoose(selected)}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <CardSection title={t('projectFiles.duplicate.inFile')}>

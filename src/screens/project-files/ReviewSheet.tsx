@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Row';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Sheet } from '../../components/Sheet';
 import { indexTags } from '../../domain/documentQueries';
 import type { ProjectDocument } from '../../domain/projectDocument';
@@ -75,7 +75,7 @@ export function ReviewSheet({ document, review, onClose }: ReviewSheetProps): Re
       isList={isList}
       onClose={onClose}
       footer={
-        <Row>
+        <ButtonRow>
           <Button variant="secondary" label={t('projectFiles.review.later')} onPress={onClose} />
           <Button
             label={t('projectFiles.review.accept')}
@@ -83,7 +83,7 @@ export function ReviewSheet({ document, review, onClose }: ReviewSheetProps): Re
             isDisabled={!isArmed}
             onPress={() => run(accept)}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       {isList ? (

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ColorField } from '../../components/fields/ColorField';
 import { FormNumberField } from '../../components/fields/FormNumberField';
@@ -57,7 +58,7 @@ export function PanelForm({ panel, submitLabel, onSubmit }: PanelFormProps): Rea
         <FormNumberField name="width" label={t('panels.width')} suffix="px" isNaturalNumber />
         <FormNumberField name="height" label={t('panels.height')} suffix="px" isNaturalNumber />
       </Row>
-      <Row>
+      <View style={styles.sizeActions}>
         <Button
           variant="plain"
           icon="smartphone"
@@ -70,7 +71,7 @@ export function PanelForm({ panel, submitLabel, onSubmit }: PanelFormProps): Rea
           label={t('panels.rotate')}
           onPress={() => setSize({ width: height, height: width })}
         />
-      </Row>
+      </View>
       {isCutting && <Notice tone="warning" text={t('panels.shrinkNote')} />}
       <Row>
         <SegmentedField<string>
@@ -88,3 +89,7 @@ export function PanelForm({ panel, submitLabel, onSubmit }: PanelFormProps): Rea
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  sizeActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+});

@@ -58,6 +58,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: spacing.xs },
   title: { fontFamily: fonts.bold, lineHeight: 18, letterSpacing: 1, textTransform: 'uppercase' },
 }));

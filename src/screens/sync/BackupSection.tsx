@@ -87,8 +87,7 @@ export function BackupSection({ document }: { document: ProjectDocument }): Reac
           <ListRow
             icon="history"
             title={t('sync.revision', { number: summary.latestRevision.number })}
-            subtitle={describeAuthor(summary.latestRevision, t)}
-            value={formatRelativeTime(summary.latestRevision.createdAt)}
+            subtitle={`${formatRelativeTime(summary.latestRevision.createdAt)}\n${describeAuthor(summary.latestRevision, t)}`}
           />
           <ListRow
             icon="badge"

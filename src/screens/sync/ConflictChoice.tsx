@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Row } from '../../components/Row';
 import type { ProjectDocument } from '../../domain/projectDocument';
 import { useAppServices } from '../../hooks/useAppServices';
@@ -45,7 +46,7 @@ export function ConflictChoice({
           author={describeAuthor(conflict.revision, t)}
         />
       </Row>
-      <Row>
+      <ButtonRow>
         <Button
           variant="secondary"
           label={t('sync.conflict.keepLocal')}
@@ -58,7 +59,7 @@ export function ConflictChoice({
           isDisabled={isBusy}
           onPress={() => confirmAndRun(createDiscardQuestion(t), keepServerVersion)}
         />
-      </Row>
+      </ButtonRow>
       <Button
         label={t('sync.conflict.keepBoth')}
         isBusy={isBusy}

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ListRow } from '../../components/ListRow';
-import { Row } from '../../components/Row';
 import { useAppServices } from '../../hooks/useAppServices';
 import type { Schemas } from '../../services/api/ApiError';
 import { spacing } from '../../theme/tokens';
@@ -42,7 +42,7 @@ export function InvitationCard({ invitation }: InvitationCardProps): ReactElemen
         })}
       />
       <View style={styles.buttons}>
-        <Row>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t('sync.server.decline')}
@@ -56,7 +56,7 @@ export function InvitationCard({ invitation }: InvitationCardProps): ReactElemen
             isBusy={isBusy}
             onPress={() => run(acceptInvitation)}
           />
-        </Row>
+        </ButtonRow>
       </View>
     </View>
   );

@@ -45,7 +45,7 @@ export function VersionCard({ label, document, author }: VersionCardProps): Reac
           {document.project.name}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {[edited, describeContents(document, t), author].filter(Boolean).join('\n')}
+          {[edited, ...describeContents(document, t), author].filter(Boolean).join('\n')}
         </AppText>
       </View>
     </Card>

@@ -65,7 +65,7 @@ export function TagList(props: TagListProps): ReactElement {
               <View style={styles.searchRow}>
                 <View style={styles.searchField}>
                   <SearchField
-                    label={t('tags.search')}
+                    label={t(props.searchAction ? 'actions.search' : 'tags.search')}
                     value={query}
                     onChange={props.onChangeQuery}
                   />

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Row';
+import { ButtonRow } from '../../components/ButtonRow';
 import { findConnection, indexTags, type TagEntry } from '../../domain/documentQueries';
 import type { ProjectDocument } from '../../domain/projectDocument';
 import type { Tag } from '../../domain/tag';
@@ -78,7 +78,7 @@ export function TagPicker(props: TagPickerProps & TagPickerState): ReactElement 
       />
       {(isMultiple || onClear) && (
         <View style={styles.footer}>
-          <Row>
+          <ButtonRow>
             {onClear && (
               <Button
                 variant="secondary"
@@ -103,7 +103,7 @@ export function TagPicker(props: TagPickerProps & TagPickerState): ReactElement 
                 onPress={() => pick(selection.ids)}
               />
             )}
-          </Row>
+          </ButtonRow>
         </View>
       )}
     </>

@@ -25,6 +25,7 @@ export function TagValueText({ value: tagValue, fault, unit }: TagValueTextProps
       </AppText>
     );
   }
+  const formatText = (text: string): string => (text === '' ? t('tags.emptyText') : `“${text}”`);
   const { value, quality } = tagValue;
   return (
     <View style={styles.row}>
@@ -36,7 +37,7 @@ export function TagValueText({ value: tagValue, fault, unit }: TagValueTextProps
           <AppText variant="value" color={quality === 'Good' ? 'primary' : 'secondaryText'}>
             {typeof value === 'number'
               ? formatPreviewNumber(value, decimalSeparator)
-              : `“${value}”`}
+              : formatText(value)}
           </AppText>
           {unit ? ` ${unit}` : ''}
         </AppText>

@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  hintHeader: { paddingRight: 14 },
+  hintHeader: { paddingRight: 14, paddingVertical: 6 },
   title: { flex: 1 },
 });

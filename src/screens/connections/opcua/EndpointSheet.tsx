@@ -78,7 +78,8 @@ export function EndpointSheet({ address, onChoose, onClose }: EndpointSheetProps
               subtitle={describeOffer(offer)}
               selection={{ kind: 'radio', isSelected: offer === selectedOffer }}
               isDisabled={!isUsable(offer)}
-              trailing={
+              subtitleLineCount={4}
+              badge={
                 offer.mode === 'None' ? (
                   <Badge tone="warning" label={t('opcUa.endpoints.unsecured')} />
                 ) : (

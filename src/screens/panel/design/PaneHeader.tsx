@@ -32,7 +32,7 @@ export function PaneHeader<Tab extends string>(props: PaneHeaderProps<Tab>): Rea
           <AppText
             role="heading"
             variant="sheetTitle"
-            numberOfLines={1}
+            numberOfLines={2}
             style={[styles.title, icon && styles.afterIcon]}
           >
             {title}

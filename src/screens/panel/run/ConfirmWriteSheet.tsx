@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Row';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Sheet } from '../../../components/Sheet';
 import { getWidgetCaption } from '../../../widgets/widgetOperations';
 import type { Confirmation } from './ControlCommands';
@@ -32,14 +32,14 @@ export function ConfirmWriteSheet({ confirmation }: { confirmation: Confirmation
       iconTone="warning"
       onClose={() => answer(false)}
       footer={
-        <Row>
+        <ButtonRow>
           <Button variant="secondary" label={t('actions.cancel')} onPress={() => answer(false)} />
           <Button
             label={t(`run.confirmation.${value === null ? 'pulse' : 'write'}Action`)}
             isDisabled={!isArmed}
             onPress={() => answer(true)}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       <AppText variant="sheetTitle">{formatQuestion()}</AppText>

@@ -5,10 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import type { Message } from '../../../domain/message';
 import { useAppServices } from '../../../hooks/useAppServices';
@@ -45,7 +45,7 @@ export function OrphanedReleaseSheet(): ReactElement | null {
       // Only a choice closes it: a stray tap on the backdrop must not drop the warning.
       onClose={() => undefined}
       footer={
-        <Row>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t('run.release.dismiss')}
@@ -59,7 +59,7 @@ export function OrphanedReleaseSheet(): ReactElement | null {
             isBusy={isSending}
             onPress={() => void sendRelease(release).catch(feedback.showError)}
           />
-        </Row>
+        </ButtonRow>
       }
     >
       {failure?.releaseId === release.id && (

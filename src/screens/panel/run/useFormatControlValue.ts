@@ -15,7 +15,7 @@ export function useFormatControlValue({
   const { t } = useTranslation();
   const { decimalSeparator } = useLocale();
   return (value, decimals) => {
-    if (typeof value === 'string') return `“${value}”`;
+    if (typeof value === 'string') return value === '' ? t('tags.emptyText') : `“${value}”`;
     if (widget.type === 'selector') {
       const stateText = widget.props.states.find((state) => state.value === Number(value))?.text;
       if (stateText) return stateText;

@@ -1,14 +1,14 @@
 // A device's node tree, one folder at a time, with a selection that spans folders.
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/fields/SearchField';
 import { NoMatchState } from '../../../components/NoMatchState';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { Skeleton } from '../../../components/Skeleton';
@@ -78,6 +78,13 @@ export function NodeBrowser({ projectId, connection }: NodeBrowserProps): ReactE
     navigation.goBack();
   }
 
+  // Replaced, because this screen keeps the settings that it was opened with.
+  function editConnection(): void {
+    navigation.dispatch(
+      StackActions.replace('ConnectionForm', { projectId, connectionId: connection.id }),
+    );
+  }
+
   const topBar = (
     <TopBar title={t('tags.browse.title')} onBack={folder ? goUp : navigation.goBack}>
       <Breadcrumbs
@@ -102,6 +109,11 @@ export function NodeBrowser({ projectId, connection }: NodeBrowserProps): ReactE
           text={feedback.describeError(result.error)}
         >
           <Button label={t('actions.retry')} onPress={result.reload} />
+          <Button
+            variant="secondary"
+            label={t('tags.browse.editConnection')}
+            onPress={editConnection}
+          />
         </EmptyState>
       )}
       {result.status === 'loaded' && (
@@ -140,7 +152,7 @@ export function NodeBrowser({ projectId, connection }: NodeBrowserProps): ReactE
       )}
       {(picks.size > 0 || pickableNodes.length > 0) && (
         <BottomBar>
-          <Row>
+          <ButtonRow>
             <Button
               variant="secondary"
               label={t('tags.selection.all')}
@@ -152,7 +164,7 @@ export function NodeBrowser({ projectId, connection }: NodeBrowserProps): ReactE
               isDisabled={picks.size === 0}
               onPress={addTags}
             />
-          </Row>
+          </ButtonRow>
         </BottomBar>
       )}
     </Screen>

@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { SwitchField } from '../../../components/fields/SwitchField';
 import { TextField } from '../../../components/fields/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { TopBar } from '../../../components/TopBar';
@@ -113,12 +113,12 @@ export function TagForm({ document, connection, storedTag }: TagFormProps): Reac
   );
 
   const footer = (
-    <Row>
+    <ButtonRow>
       {!storedTag && (
         <Button variant="secondary" label={t('tags.form.saveAndAdd')} onPress={() => save(true)} />
       )}
       <Button label={t('actions.save')} onPress={() => save(false)} />
-    </Row>
+    </ButtonRow>
   );
 
   return (

@@ -2,8 +2,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
+import { ButtonRow } from '../../../../components/ButtonRow';
 import { Notice } from '../../../../components/Notice';
-import { Row } from '../../../../components/Row';
 
 export interface ItemFormProps<Item> {
   initialItem: Item;
@@ -26,10 +26,10 @@ export function ItemForm<Item>({
     <>
       {renderFields(item, (changes) => setItem({ ...item, ...changes }))}
       {error !== null && <Notice tone="danger" text={error} />}
-      <Row>
+      <ButtonRow>
         {onRemove && <Button variant="secondary" label={t('actions.remove')} onPress={onRemove} />}
         <Button label={t('actions.save')} onPress={() => setError(onSave(item))} />
-      </Row>
+      </ButtonRow>
     </>
   );
 }
