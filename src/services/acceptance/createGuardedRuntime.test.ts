@@ -60,6 +60,16 @@ test('accepting connects the waiting run and lets it write', async () => {
   expect(device.writes).toEqual([['40001', 5]]);
 });
 
+test('a host that is accepted without a network connects when the network returns', async () => {
+  const { acceptance, clock, isOnline, run } = await receiveDocument(DOCUMENT);
+  const session = await run();
+  isOnline.set(false);
+  await acceptance.accept(DOCUMENT);
+  isOnline.set(true);
+  await clock.advance(0);
+  expect(session.connections.get()[0].state).toBe('Connected');
+});
+
 test('a changed write target on an accepted host is read but not written', async () => {
   const { device, run } = await receiveDocument(MOVED_TAG_DOCUMENT, DOCUMENT);
   const session = await run();

@@ -16,9 +16,13 @@ import type { AcceptanceService } from './AcceptanceService';
 const HOST_BLOCK: Message = { key: 'projectFiles.review.hostBlocked' };
 export const WRITE_BLOCK: Message = { key: 'projectFiles.review.writesBlocked' };
 
+/** Whether the last connect of a connection was refused for its host. */
+type IsHostBlocked = (connectionId: string, reason: Message | null) => boolean;
+
 function startGuardedSession(
   runtime: Runtime,
   acceptance: AcceptanceService,
+  isHostBlocked: IsHostBlocked,
   initialDocument: ProjectDocument,
   options: SessionOptions = {},
 ): RuntimeSession {
@@ -33,7 +37,7 @@ function startGuardedSession(
   const unsubscribe = acceptance.pendingReviews.subscribe(() => {
     session.setWriteBlock(getWriteBlock());
     for (const { connectionId, reason } of session.connections.get()) {
-      if (reason?.key === HOST_BLOCK.key) session.retryConnection(connectionId);
+      if (isHostBlocked(connectionId, reason)) session.retryConnection(connectionId);
     }
   });
 
@@ -55,10 +59,14 @@ function startGuardedSession(
   };
 }
 
-function reconnectAfterAcceptance(preview: TagPreview, acceptance: AcceptanceService): TagPreview {
+function reconnectAfterAcceptance(
+  preview: TagPreview,
+  acceptance: AcceptanceService,
+  isHostBlocked: IsHostBlocked,
+): TagPreview {
   const unsubscribe = acceptance.pendingReviews.subscribe(() => {
     for (const [connectionId, { reason }] of preview.statuses.get()) {
-      if (reason?.key === HOST_BLOCK.key) preview.retryConnection(connectionId);
+      if (isHostBlocked(connectionId, reason)) preview.retryConnection(connectionId);
     }
   });
   return {
@@ -74,11 +82,19 @@ export function createGuardedRuntime(
   acceptance: AcceptanceService,
   dependencies: RuntimeDependencies,
 ): Runtime {
+  // Without a network, the reason of a status is the network, and the refusal returns with it.
+  const blockedConnectionIds = new Set<string>();
+  const isHostBlocked: IsHostBlocked = (connectionId, reason) =>
+    reason?.key === HOST_BLOCK.key || blockedConnectionIds.has(connectionId);
   const runtime = createRuntime({
     ...dependencies,
     createDriver(connection, listener) {
       const projectId = acceptance.findBlockingProjectId(connection);
-      if (projectId === undefined) return dependencies.createDriver(connection, listener);
+      if (projectId === undefined) {
+        blockedConnectionIds.delete(connection.id);
+        return dependencies.createDriver(connection, listener);
+      }
+      blockedConnectionIds.add(connection.id);
       acceptance.promptedProjectId.set(projectId);
       throw new ConnectionError('security', `host ${connection.host} is not accepted`, HOST_BLOCK);
     },
@@ -86,8 +102,8 @@ export function createGuardedRuntime(
   return {
     ...runtime,
     startSession: (document, options) =>
-      startGuardedSession(runtime, acceptance, document, options),
+      startGuardedSession(runtime, acceptance, isHostBlocked, document, options),
     openPreview: (projectId) =>
-      reconnectAfterAcceptance(runtime.openPreview(projectId), acceptance),
+      reconnectAfterAcceptance(runtime.openPreview(projectId), acceptance, isHostBlocked),
   };
 }
