@@ -17,7 +17,7 @@ export const tags: Catalog['tags'] = {
   emptyText: '(vide)',
   off: 'Off',
   on: 'On',
-  search: 'Rechercher un nom ou une adresse',
+  search: 'Chercher nom ou adresse',
   typeAddress: 'Saisir une adresse',
   writable: 'écriture',
   selection: {

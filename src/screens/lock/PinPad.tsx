@@ -99,10 +99,11 @@ export function PinPad({ submitLabel, error, isDisabled, onSubmit }: PinPadProps
         <>
           {['123', '456', '789'].map(renderDigitRow)}
           <Row>
-            {backspaceKey}
+            <View />
             {renderDigit('0')}
-            {submitButton}
+            {backspaceKey}
           </Row>
+          {submitButton}
         </>
       )}
     </View>

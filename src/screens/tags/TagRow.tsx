@@ -1,6 +1,7 @@
 // One tag of a list, with its live value.
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import type { TagEntry } from '../../domain/documentQueries';
@@ -23,6 +24,7 @@ export function TagRow({ entry, preview, ...rowProps }: TagRowProps): ReactEleme
   const { tag } = entry;
   const scale =
     tag.scaleMul === 1 ? '' : ` × ${formatPreviewNumber(tag.scaleMul, decimalSeparator)}`;
+  const hasDecimals = tag.dataType.startsWith('Float') || !Number.isInteger(tag.scaleMul);
   const details = [tag.address, tag.dataType + scale, tag.access !== 'Read' && t('tags.writable')];
   const subtitle = rowProps.subtitle ?? details.filter(Boolean).join(' · ');
   return (
@@ -37,9 +39,16 @@ export function TagRow({ entry, preview, ...rowProps }: TagRowProps): ReactEleme
         tag.isMissingFromSource ? (
           <Badge hasDot tone="warning" label={t('tags.needsReview')} />
         ) : (
-          <TagValueText value={value} fault={fault} unit={tag.unit} />
+          <View style={hasDecimals && styles.decimalValue}>
+            <TagValueText value={value} fault={fault} unit={tag.unit} />
+          </View>
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The digit count changes with every scan, which would rewrap the address and move the rows below.
+  decimalValue: { minWidth: 92, alignItems: 'flex-end' },
+});
