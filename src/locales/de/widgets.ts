@@ -123,7 +123,7 @@ export const widgets: Catalog['widgets'] = {
     noLimit: 'Ohne',
     panelName: 'Name des Bildes',
     tagName: 'Name der Variablen',
-    tagUnit: 'Wie Variable',
+    tagUnit: 'Auto',
   },
   help: {
     enable: 'Das Bedienelement wirkt nur, solange diese Variable ein und lesbar ist.',

@@ -31,6 +31,6 @@ export const panels: Catalog['panels'] = {
   rotate: 'Girar',
   shrinkNote: 'Los objetos que queden fuera del nuevo tamaño se mueven al interior de la pantalla.',
   start: 'Inicial',
-  thisScreen: 'Como este teléfono',
+  thisScreen: 'Ajustar al display',
   width: 'Ancho',
 };

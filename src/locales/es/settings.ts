@@ -3,10 +3,10 @@ import type { Catalog } from '../en';
 export const settings: Catalog['settings'] = {
   sections: { appearance: 'Apariencia', runtime: 'Runtime', about: 'Acerca de' },
   language: 'Idioma',
-  systemDefault: 'Como el teléfono',
+  systemDefault: 'Como el sistema',
   theme: 'Tema',
   themes: { light: 'Claro', dark: 'Oscuro' },
-  keepAwake: 'Evitar el reposo del teléfono',
+  keepAwake: 'Evitar el reposo',
   keepAwakeHelp: 'Mientras se ejecuta una pantalla',
   defaultPoll: 'Ciclo de adquisición',
   defaultPollHelp: 'Predeterminado para conexiones nuevas',

@@ -120,10 +120,10 @@ export const widgets: Catalog['widgets'] = {
   },
   placeholders: {
     automatic: 'Auto',
-    noLimit: 'Ninguno',
+    noLimit: 'Libre',
     panelName: 'Nombre de la pantalla',
     tagName: 'Nombre de la variable',
-    tagUnit: 'De la variable',
+    tagUnit: 'Auto',
   },
   help: {
     enable: 'El mando solo funciona mientras esta variable esté activa y se pueda leer.',

@@ -3,7 +3,7 @@ import type { Catalog } from '../en';
 export const settings: Catalog['settings'] = {
   sections: { appearance: 'Apparence', runtime: 'Runtime', about: 'À propos' },
   language: 'Langue',
-  systemDefault: 'Comme le téléphone',
+  systemDefault: 'Comme le système',
   theme: 'Thème',
   themes: { light: 'Clair', dark: 'Sombre' },
   keepAwake: 'Garder l’écran allumé',

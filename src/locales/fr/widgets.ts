@@ -123,7 +123,7 @@ export const widgets: Catalog['widgets'] = {
     noLimit: 'Aucun',
     panelName: 'Nom de la vue',
     tagName: 'Nom de la variable',
-    tagUnit: 'De la variable',
+    tagUnit: 'Auto',
   },
   help: {
     enable: 'La commande ne fonctionne que si cette variable est active et lisible.',

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CardGrid } from '../../components/CardGrid';
@@ -22,11 +23,14 @@ import { PanelForm } from './PanelForm';
 import { PanelMenu } from './PanelMenu';
 import { ProjectTopBar, type SectionProps } from './ProjectTopBar';
 
-const MIN_CARD_WIDTH = 138;
+const MIN_CARD_WIDTHS = { phone: 138, tablet: 200 };
+const MIN_TABLET_SIDE = 600;
 const THUMBNAIL_ASPECT_RATIO = 1.1;
 
 export function PanelsSection({ document }: SectionProps): ReactElement {
   const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const isTablet = Math.min(window.width, window.height) >= MIN_TABLET_SIDE;
   const navigation = useNavigation();
   const projectId = document.project.id;
   const editProject = useEditProject(projectId);
@@ -60,7 +64,7 @@ export function PanelsSection({ document }: SectionProps): ReactElement {
           <CardGrid
             items={document.panels}
             getKey={({ id }) => id}
-            minCardWidth={MIN_CARD_WIDTH}
+            minCardWidth={MIN_CARD_WIDTHS[isTablet ? 'tablet' : 'phone']}
             footer={document.connections.length === 0 && <GetStartedCard projectId={projectId} />}
             renderCard={(panel, width) => (
               <PanelCard
