@@ -1,11 +1,6 @@
 // The Designer, by touch.
 import { buildPanel, buildWidget } from '../documentBuilders';
-import {
-  expectSelectedCount,
-  getCenter,
-  liftAtRest,
-  openDesigner,
-} from '../preview/designerActions';
+import { expectSelectedCount, getCenter, openDesigner } from '../preview/designerActions';
 import { expect, test } from '../preview/fixtures';
 
 test('a resize is one undo step, and edits survive a reload', async ({ app, page }) => {
@@ -51,7 +46,7 @@ test('swiping the title of the sheet expands it, and swiping it down twice close
     const { x, y } = await getCenter(title);
     await canvas.press({ x, y });
     await canvas.move({ x, y: y + distance });
-    await liftAtRest(canvas, page);
+    await canvas.liftAtRest();
   }
   await swipeTitle(-100);
   await expect(app.find('button', 'Add Text input')).toBeInViewport({ ratio: 1 });

@@ -5,7 +5,6 @@ import {
   expectSelectedCount,
   findWidgets,
   getCenter,
-  liftAtRest,
   openDesigner,
 } from '../preview/designerActions';
 import { expect, test } from '../preview/fixtures';
@@ -50,7 +49,7 @@ test('builds a two-pump panel by touch alone and runs it', async ({ app, page })
     await canvas.press(start);
     await canvas.move({ x: (await canvas.locate({ x: 198, y: 0 })).x, y: start.y });
     await expect(page.getByTestId('guide').first()).toBeVisible();
-    await liftAtRest(canvas, page);
+    await canvas.liftAtRest();
   });
 
   await test.step('select all three with a long press and a marquee', async () => {
@@ -59,7 +58,7 @@ test('builds a two-pump panel by touch alone and runs it', async ({ app, page })
     await expect(app.find('button', 'Done')).toBeVisible();
     await canvas.move(await canvas.locate({ x: 60, y: 80 }));
     await expectSelectedCount(app, 3);
-    await liftAtRest(canvas, page);
+    await canvas.liftAtRest();
   });
 
   await test.step('duplicate them for P102, and fix what the check finds', async () => {

@@ -66,18 +66,24 @@ export class CanvasPage {
     await this.dispatch('touchEnd', liftedFingers);
   }
 
+  /** A finger that lifts while it moves is a fling, and Chromium swallows the tap that follows. */
+  async liftAtRest(): Promise<void> {
+    await this.page.waitForTimeout(150);
+    await this.lift();
+  }
+
   /** Taps a point in panel pixels, or the center of a widget. */
   async tap(target: Point | Rect): Promise<void> {
     const { x, y } = await this.locate(target);
     await this.page.touchscreen.tap(x, y);
   }
 
-  /** Drags between page positions. It lands and leaves at once, as a flick does. */
+  /** Drags between page positions. It moves as it lands, so that it cannot become a long press. */
   async drag(from: Point, to: Point): Promise<void> {
     const firstStep = { x: from.x + (to.x - from.x) / 2, y: from.y + (to.y - from.y) / 2 };
     await Promise.all([this.press(from), this.jump(firstStep)]);
     await this.move(to);
-    await this.lift();
+    await this.liftAtRest();
   }
 
   /** Two fingers, side by side around a page position. */

@@ -1,5 +1,4 @@
 // Steps through the Designer, for specs.
-import type { Page } from '@playwright/test';
 import { buildConnection, buildDocument, buildPanel, buildTag } from '../documentBuilders';
 import type { AppPage } from './AppPage';
 import { CanvasPage, READY_CANVAS_SELECTOR } from './CanvasPage';
@@ -37,12 +36,6 @@ export function findWidgets(app: AppPage, name: RegExp) {
 export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** A finger that lifts while it moves is a fling, and Chromium swallows the tap that follows. */
-export async function liftAtRest(canvas: CanvasPage, page: Page) {
-  await page.waitForTimeout(150);
-  await canvas.lift();
 }
 
 export const expectSelectedCount = (app: AppPage, count: number) =>
