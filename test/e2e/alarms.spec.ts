@@ -117,6 +117,8 @@ test("the booster example's alarms can be provoked", async ({ app, page }) => {
   await app.tap('Menu');
   await app.tap('Try the alarms', 'radio');
   await expect(findWidget(app, 'Bearing cooling: On')).toBeVisible();
+  // Controls ignore touches for 300 ms after a change of panel.
+  await page.waitForTimeout(300);
   await tapWidget(/^Bearing cooling:/);
   await tapWidget(/^Tank inlet:/);
   await tapWidget(/^Filter blocked:/);

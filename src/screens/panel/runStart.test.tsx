@@ -104,6 +104,16 @@ test('a control takes touches only once it is visible', async () => {
   expect(device.writes).toEqual([['start', 1]]);
 });
 
+test('a double tap on a panel in the menu does not operate the control behind it', async () => {
+  const { clock, device } = await openPanel('run');
+  await advanceUntilDrawn(clock);
+  fireEvent.press(screen.getByLabelText('Menu'));
+  fireEvent.press(screen.getByText('Overview'));
+  await tapButton();
+  await act(() => clock.advance(0));
+  expect(device.writes).toEqual([]);
+});
+
 test('a double tap on a text input does not reach Write', async () => {
   const control = { type: 'textInput', bindings: { value: 'batch' } };
   const { clock, device } = await openPanel('run', { control });

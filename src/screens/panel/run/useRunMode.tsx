@@ -38,8 +38,13 @@ export function useRunMode(context: PanelModeContext): RunMode {
   const commands = useControlCommands(session, context);
   useWriteBlock(session, document);
   useFitAroundBanners(context, commands);
-  const menu = useRunMenu(context);
-  const alarms = useRunAlarms(session, context);
+  // A sheet that opens a panel closes, which leaves a control under the finger.
+  const openPanel = (panelId: string): void => {
+    commands?.startDoubleTapGuard();
+    context.openPanel(panelId);
+  };
+  const menu = useRunMenu({ ...context, openPanel });
+  const alarms = useRunAlarms(session, { ...context, openPanel });
   const [statuses] = useState(() => new WidgetStatuses());
   const liveData = useMemo(
     () =>
