@@ -37,6 +37,7 @@ export function useSourceDispatcher(options: DispatchOptions): {
 
   const drawnSource = useObservable(dispatcher.drawnSource);
   // Run mode never shows a sample value, nor a value of an earlier run.
-  const isLive = drawnSource === dataSource && dataSource.live !== undefined;
+  const isLive =
+    dataSource.live !== undefined && drawnSource?.live?.runKey === dataSource.live.runKey;
   return { dispatcher, areWidgetsReady: isEditing ? drawnSource !== null : isLive };
 }

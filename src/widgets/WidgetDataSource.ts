@@ -22,6 +22,8 @@ export interface WidgetStatus {
 }
 
 export interface LiveWidgetData extends TagValueSource {
+  /** The same object in all the live data of one run. */
+  readonly runKey: object;
   /** Oldest first. */
   getTrendSamples(tagId: string): readonly TrendSample[];
   /** The time at the right edge of a trend. */

@@ -104,6 +104,16 @@ test('a control takes touches only once it is visible', async () => {
   expect(device.writes).toEqual([['start', 1]]);
 });
 
+test('a control stays usable while an edited document reaches the run', async () => {
+  const { clock, device, services } = await openPanel('run');
+  await advanceUntilDrawn(clock);
+  const { project } = services.projects.listDocuments()[0];
+  act(() => services.projects.editProject(project.id, (document) => ({ ...document })));
+  await tapButton();
+  await act(() => clock.advance(0));
+  expect(device.writes).toEqual([['start', 1]]);
+});
+
 test('a double tap on a panel in the menu does not operate the control behind it', async () => {
   const { clock, device } = await openPanel('run');
   await advanceUntilDrawn(clock);

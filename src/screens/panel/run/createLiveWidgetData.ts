@@ -61,6 +61,7 @@ export function createLiveWidgetData(options: LiveDataOptions): LiveWidgetData {
   }
 
   return {
+    runKey: session,
     getValue: (tagId) => session.getValue(tagId),
     subscribe: (tagId, listener) => session.subscribe(tagId, guardListener(listener)),
     getTrendSamples: (tagId) => session.trends.getSamples(tagId),
