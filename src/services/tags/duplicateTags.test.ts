@@ -32,6 +32,25 @@ test('each copy gets its own alarm, under its own name', () => {
   ]);
 });
 
+test('a number in a description or an alarm message is not taken for the drive number', () => {
+  const text = 'Drive 1 above 1500 rpm';
+  const [speed] = connection.tags;
+  const { document: edited, copies } = duplicateTags(
+    { ...document, alarms: [{ ...document.alarms[0], message: text }] },
+    connection,
+    [{ ...speed, description: text }],
+    {
+      name: { find: '1', replaceWith: '2' },
+      address: { find: '', replaceWith: '' },
+      addressOffset: 10,
+      copyCount: 1,
+    },
+    randomUUID,
+  );
+  const expected = 'Drive 2 above 1500 rpm';
+  expect([copies[0].description, edited.alarms[1].message]).toEqual([expected, expected]);
+});
+
 test('a copy uses the copy of its scale factor', () => {
   const [speed, factor] = duplicateDrive().copies;
   expect(speed.scaleFactorTagId).toBe(factor.id);

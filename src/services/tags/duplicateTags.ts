@@ -1,5 +1,11 @@
 // Repeated equipment: copies of tags with other names and addresses, and of whole connections.
-import { MAX_ALARM_MESSAGE_LENGTH, type Alarm } from '../../domain/alarm';
+import { copyAlarms } from '../../designer/derivedAlarms';
+import {
+  relabelAlarmMessage,
+  replaceInLabel,
+  type TextReplacement,
+} from '../../designer/textReplacement';
+import type { Alarm } from '../../domain/alarm';
 import type { Connection } from '../../domain/connection';
 import { upsertAlarms, upsertConnection, upsertTags } from '../../domain/documentEdits';
 import type { CreateId } from '../../domain/fieldSchemas';
@@ -35,8 +41,12 @@ function incrementLastNumber(text: string, step: number): string {
   );
 }
 
-function replaceText(text: string, { find, replaceWith }: Replacement, copyIndex = 0): string {
+function replaceText(text: string, { find, replaceWith }: Replacement, copyIndex: number): string {
   return find === '' ? text : text.split(find).join(incrementLastNumber(replaceWith, copyIndex));
+}
+
+function createLabelRule({ find, replaceWith }: Replacement, copyIndex: number): TextReplacement {
+  return { searchText: find, replacementText: incrementLastNumber(replaceWith, copyIndex) };
 }
 
 function createRefusal(
@@ -54,27 +64,14 @@ function createRefusal(
 function copyWithAlarms(
   document: ProjectDocument,
   tags: readonly Tag[],
-  label: Replacement,
+  relabelMessage: (message: string) => string,
   createId: CreateId,
 ): Copies {
   const newIds = new Map(tags.map(({ id }) => [id, createId()]));
   const mapTagId = (tagId: string): string => newIds.get(tagId) ?? tagId;
-  // An alarm message must say which piece of equipment it is about.
-  const relabelMessage = (message: string): string =>
-    (message.includes(label.find)
-      ? replaceText(message, label)
-      : `${label.replaceWith}: ${message}`
-    ).slice(0, MAX_ALARM_MESSAGE_LENGTH);
   return {
     tags: tags.map((tag) => remapTagReferences({ ...tag, id: mapTagId(tag.id) }, { mapTagId })),
-    alarms: document.alarms
-      .filter(({ tagId }) => newIds.has(tagId))
-      .map((alarm) => ({
-        ...alarm,
-        id: createId(),
-        tagId: mapTagId(alarm.tagId),
-        message: relabelMessage(alarm.message).trim() || alarm.message,
-      })),
+    alarms: copyAlarms(document.alarms, newIds, relabelMessage, createId),
   };
 }
 
@@ -97,7 +94,9 @@ function applyDuplication(
   if (!address || !definition.resolveAddress(address, tag).isValid) {
     throw createRefusal('tags.duplicate.addressOutOfRange', tag);
   }
-  const description = replaceText(tag.description, options.name, copyIndex);
+  const description = replaceInLabel(tag.description, createLabelRule(options.name, copyIndex), [
+    tag.name,
+  ]);
   const isDescriptionValid = tagSchema.shape.description.safeParse(description).success;
   // The copy does not come from the imported file, so a later import must not move it.
   return {
@@ -130,6 +129,7 @@ export function duplicateTags(
   const namesByAddress = new Map(
     connection.tags.map((tag) => [getCanonicalAddress(tag), tag.name]),
   );
+  const sourceNames = sourceTags.map(({ name }) => name);
   const copies: Copies = { tags: [], alarms: [] };
 
   for (let copyIndex = 0; copyIndex < options.copyCount; copyIndex += 1) {
@@ -140,8 +140,10 @@ export function duplicateTags(
       return movedTag;
     });
     for (const tag of movedTags) namesByAddress.set(getCanonicalAddress(tag), tag.name);
-    const replaceWith = incrementLastNumber(options.name.replaceWith, copyIndex);
-    const copy = copyWithAlarms(document, movedTags, { ...options.name, replaceWith }, createId);
+    const rule = createLabelRule(options.name, copyIndex);
+    const relabelMessage = (message: string): string =>
+      relabelAlarmMessage(message, rule, sourceNames);
+    const copy = copyWithAlarms(document, movedTags, relabelMessage, createId);
     copies.tags.push(...copy.tags);
     copies.alarms.push(...copy.alarms);
   }
@@ -156,7 +158,8 @@ export function addConnectionCopy(
   connection: Connection,
   createId: CreateId,
 ): ProjectDocument {
-  const label = { find: source.name, replaceWith: connection.name };
-  const { tags, alarms } = copyWithAlarms(document, connection.tags, label, createId);
+  const rule = { searchText: source.name, replacementText: connection.name };
+  const relabelMessage = (message: string): string => relabelAlarmMessage(message, rule, []);
+  const { tags, alarms } = copyWithAlarms(document, connection.tags, relabelMessage, createId);
   return upsertAlarms(upsertConnection(document, { ...connection, tags }), alarms);
 }
