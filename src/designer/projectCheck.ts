@@ -2,6 +2,7 @@
 import { indexTags, type TagIndex } from '../domain/documentQueries';
 import type { Panel } from '../domain/panel';
 import type { ProjectDocument } from '../domain/projectDocument';
+import { getWriteTagId } from '../domain/widgetBase';
 import { getWidgetDefinition, type Widget } from '../widgets/definitions';
 import { getDataKind } from '../widgets/widgetDefinition';
 import { findReadTagOfControl } from './bindingEdits';
@@ -15,6 +16,14 @@ export interface Problem {
   widget: Widget;
 }
 
+/** The values of a set button or a selector, which are written as they are. */
+function listFixedValues(widget: Widget): number[] {
+  if (widget.type === 'selector') return widget.props.states.map(({ value }) => value);
+  return widget.type === 'button' && widget.props.buttonMode === 'set'
+    ? [widget.props.setValue]
+    : [];
+}
+
 function findProblemKind(widget: Widget, tags: TagIndex): ProblemKind | null {
   const { bindings, fields } = getWidgetDefinition(widget.type);
   for (const { role, isRequired, dataKinds } of bindings) {
@@ -23,6 +32,10 @@ function findProblemKind(widget: Widget, tags: TagIndex): ProblemKind | null {
     const tag = tags.get(tagId ?? '')?.tag;
     if (!tag) return 'unbound';
     if (!dataKinds.includes(getDataKind(tag.dataType))) return 'wrongType';
+  }
+  const isBoolTarget = tags.get(getWriteTagId(widget.bindings) ?? '')?.tag.dataType === 'Bool';
+  if (isBoolTarget && listFixedValues(widget).some((value) => value !== 0 && value !== 1)) {
+    return 'wrongType';
   }
   if (findReadTagOfControl(widget, tags)) return 'readTag';
   const hasNoTarget = fields.some(({ kind, prop }) => kind === 'panel' && !getProp(widget, prop));

@@ -16,7 +16,7 @@ export function getOnOffState(value: DisplayValue, { onValue, offValue }: OnOffV
 }
 
 /** A value other than 0 or 1 stays a number, which a Bool tag refuses: Auto (2) is not Hand (1). */
-export function convertWriteValue(value: number, writeKind?: DataKind): boolean | number {
+export function convertStateValue(value: number, writeKind?: DataKind): boolean | number {
   return writeKind === 'boolean' && (value === 0 || value === 1) ? value === 1 : value;
 }
 

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { numberSchema } from '../../domain/fieldSchemas';
 import { createControlBindings, ON_OFF_KINDS } from '../bindingDefinitions';
-import { convertWriteValue, resolveToggleAction } from '../onOffState';
+import { convertStateValue, resolveToggleAction } from '../onOffState';
 import {
   confirmationField,
   createColorField,
@@ -83,6 +83,6 @@ export const buttonDefinition = defineWidget(propsSchema, {
   resolveAction({ props }, input) {
     if (props.buttonMode === 'momentary') return { kind: 'momentary' };
     if (props.buttonMode === 'toggle') return resolveToggleAction(props, input);
-    return { kind: 'write', value: convertWriteValue(props.setValue, input.writeKind) };
+    return { kind: 'write', value: convertStateValue(props.setValue, input.writeKind) };
   },
 });

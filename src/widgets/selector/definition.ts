@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { clamp } from '../../domain/geometry';
 import { createControlBindings } from '../bindingDefinitions';
-import { convertWriteValue, UNKNOWN_STATE_REFUSAL } from '../onOffState';
+import { convertStateValue, UNKNOWN_STATE_REFUSAL } from '../onOffState';
 import { cardFields, confirmationField, createField } from '../propertyFields';
 import { cardProps, controlProps, createStatesSchema } from '../propSchemas';
 import { defineWidget } from '../widgetDefinition';
@@ -50,6 +50,6 @@ export const selectorDefinition = defineWidget(propsSchema, {
     const index = clamp(Math.floor(fraction * states.length), 0, states.length - 1);
     const state = states[index];
     if (!state) throw new RangeError(`index must be in 0..${states.length - 1}, received ${index}`);
-    return { kind: 'write', value: convertWriteValue(state.value, writeKind) };
+    return { kind: 'write', value: convertStateValue(state.value, writeKind) };
   },
 });

@@ -5,7 +5,7 @@ import { Sheet } from '../../../components/Sheet';
 import { formatNumber } from '../../../domain/formatNumber';
 import { useLocale } from '../../../hooks/useLocale';
 import { getDataKind } from '../../../widgets/widgetDefinition';
-import { convertWriteValue } from '../../../widgets/onOffState';
+import { convertStateValue } from '../../../widgets/onOffState';
 import { KeypadForm } from './KeypadForm';
 import { TextEntryForm } from './TextEntryForm';
 import { useEntryStatus, type EntrySheetProps } from './useEntryStatus';
@@ -25,7 +25,7 @@ export function EntrySheet(props: EntrySheetProps): ReactElement {
             key={value}
             variant="secondary"
             label={text || formatNumber(value, undefined, decimalSeparator)}
-            onPress={() => void commands.submitEntry(entry, convertWriteValue(value, writeKind))}
+            onPress={() => void commands.submitEntry(entry, convertStateValue(value, writeKind))}
           />
         ))}
     </Sheet>
