@@ -58,14 +58,15 @@ export class TrendRecorder implements TrendSource {
   record(tagIds: readonly string[], source: { isScan: boolean; isSimulated: boolean }): void {
     const t = this.clock.getWallMs();
     const samples: TagSample[] = [];
+    this.dropOtherSource(tagIds, source.isSimulated);
     for (const tagId of tagIds) {
       const { quality, value } = this.values.getValue(tagId);
       const v = quality === 'Good' && typeof value !== 'string' ? Number(value) : null;
       let buffer = this.buffers.get(tagId);
       const lastSample = buffer?.lastSample;
       if (v === null ? (lastSample?.v ?? null) === null : !source.isScan) continue;
-      // One chart never mixes simulated with real samples, and its time never runs backwards.
-      if (buffer?.isSimulated !== source.isSimulated || (lastSample && t < lastSample.t)) {
+      // The time of a chart never runs backwards.
+      if (!buffer || (lastSample && t < lastSample.t)) {
         buffer = new RingBuffer(source.isSimulated);
         this.buffers.set(tagId, buffer);
       }
@@ -75,5 +76,13 @@ export class TrendRecorder implements TrendSource {
     if (samples.length === 0) return;
     this.listeners.notify(samples.map(({ tagId }) => tagId));
     if (!source.isSimulated) this.deviceSamples.emit(samples);
+  }
+
+  /** Before the first Good value, or simulated samples would pass for those of a silent device. */
+  private dropOtherSource(tagIds: readonly string[], isSimulated: boolean): void {
+    const droppedIds = tagIds.filter((id) => this.buffers.get(id)?.isSimulated === !isSimulated);
+    if (droppedIds.length === 0) return;
+    for (const tagId of droppedIds) this.buffers.delete(tagId);
+    this.listeners.notify(droppedIds);
   }
 }

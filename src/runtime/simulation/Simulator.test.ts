@@ -88,6 +88,18 @@ test('simulated values never reach the history hook or the trend of the device',
   expect(session.trends.getSamples('level')).toMatchObject([{ v: 0 }]);
 });
 
+test('a trend drops its simulated samples though the device gives no value', async () => {
+  const { session, clock, isOnline, simulation, setSignal } = await startSimulation();
+  setSignal('level', { kind: 'value', value: 99 });
+  await clock.advance(1000);
+  isOnline.set(false);
+  const onSamples = jest.fn(() => session.trends.getSamples('level'));
+  session.trends.subscribe('level', onSamples);
+  await simulation.setSimulating('project', 'plc', false);
+  await clock.advance(1000);
+  expect(onSamples).toHaveLastReturnedWith([]);
+});
+
 test('switching it off makes the tags Bad until they are read', async () => {
   const { session, simulation } = await startSimulation();
   void simulation.setSimulating('project', 'plc', false);
