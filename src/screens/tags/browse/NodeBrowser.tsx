@@ -22,6 +22,7 @@ import { useBackButton } from '../../../hooks/useBackButton';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useEditProject } from '../../../hooks/useEditProject';
 import { createBrowsedTags, type NodeTag } from '../../../services/tags/createBrowsedTags';
+import { PreviewStatusNotice } from '../PreviewStatusNotice';
 import { useTagPreview } from '../useTagPreview';
 import { Breadcrumbs } from './Breadcrumbs';
 import { BrowseRow } from './BrowseRow';
@@ -123,7 +124,10 @@ export function NodeBrowser({ projectId, connection }: NodeBrowserProps): ReactE
           getKey={({ id }) => id}
           header={
             result.value.length > 0 && (
-              <SearchField label={t('tags.browse.filter')} value={query} onChange={setQuery} />
+              <>
+                <SearchField label={t('tags.browse.filter')} value={query} onChange={setQuery} />
+                {preview && <PreviewStatusNotice preview={preview} connectionId={connection.id} />}
+              </>
             )
           }
           renderRow={(node) => (
