@@ -20,7 +20,7 @@ async function startRun(alarms = [{}], deviceState = createMemoryDeviceState()) 
     alarmSchema.parse({ id: `a${index}`, ...defaults, ...alarm }),
   );
   const run = await startTestSession(
-    buildRunDocument({ level: {} }, {}, definitions),
+    buildRunDocument({ level: {}, pressure: {} }, {}, definitions),
     createTestRuntime(deviceState, { appendEvents }),
   );
   const { entries } = run.session.alarms;
@@ -199,6 +199,42 @@ describe('device state', () => {
     const { setLevel, deviceState } = await startRun();
     await setLevel(90);
     expect((await startRun([], deviceState)).getStates()).toEqual([]);
+  });
+
+  test('an alarm that moves to another tag leaves its shelf', async () => {
+    const first = await startRun();
+    await first.setLevel(90);
+    first.session.alarms.shelve(first.getIds()[0], HOUR_MS);
+    const { session } = await startRun([{ tagId: 'pressure', limit: -1 }], first.deviceState);
+    expect(session.alarms.entries.get()).toMatchObject([
+      { state: 'Unacknowledged', tag: { id: 'pressure' } },
+    ]);
+  });
+
+  test.each([{ message: 'Overflow' }, { priority: 'high' }])(
+    'an acknowledged alarm is raised again after the edit %j',
+    async (edit) => {
+      const first = await startRun([{ limit: -1 }]);
+      first.session.alarms.acknowledge(first.getIds());
+      const { getStates } = await startRun([{ limit: -1, ...edit }], first.deviceState);
+      expect(getStates()).toEqual(['process Unacknowledged']);
+    },
+  );
+
+  test('an unedited alarm stays acknowledged', async () => {
+    const first = await startRun([{ limit: -1 }]);
+    first.session.alarms.acknowledge(first.getIds());
+    const { getStates } = await startRun([{ limit: -1 }], first.deviceState);
+    expect(getStates()).toEqual(['process Acknowledged']);
+  });
+
+  test('an unacknowledged alarm takes its edited message and priority', async () => {
+    const { setLevel, deviceState } = await startRun();
+    await setLevel(90);
+    const { session } = await startRun([{ message: 'Overflow', priority: 'high' }], deviceState);
+    expect(session.alarms.entries.get()).toMatchObject([
+      { text: 'Overflow', priority: 'high', value: 90 },
+    ]);
   });
 
   test('a simulation does not clear a real alarm', async () => {

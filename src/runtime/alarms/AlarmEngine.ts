@@ -26,6 +26,16 @@ export interface AlarmEngineDependencies {
   onStored(isSuccess: boolean): void;
 }
 
+function isRelabeled(entry: AlarmEntry, subject: AlarmSubject): boolean {
+  return entry.text !== subject.text || entry.priority !== subject.priority;
+}
+
+/** The state of entry is about another tag, or the operator acknowledged another text or priority. */
+function isSuperseded(entry: AlarmEntry, subject: AlarmSubject): boolean {
+  if (entry.tag?.id !== subject.tag?.id) return true;
+  return entry.state === 'Acknowledged' && isRelabeled(entry, subject);
+}
+
 export class AlarmEngine {
   readonly monitor: AlarmMonitor;
   private readonly list: AlarmList;
@@ -113,16 +123,20 @@ export class AlarmEngine {
 
   /** Drops the entries of deleted alarms and of ended simulations. Real ones outlast a simulation. */
   private applyPlan(): void {
-    const validIds = new Set(
+    const subjectsByEntryId = new Map(
       listSubjects(this.plan).flatMap((subject) => [
-        createEntryId(subject),
-        createEntryId({ ...subject, isSimulated: false }),
+        [createEntryId(subject), subject],
+        [createEntryId({ ...subject, isSimulated: false }), subject],
       ]),
     );
     for (const entry of this.list.listEntries()) {
-      if (validIds.has(entry.id)) continue;
-      this.list.removeEntry(entry);
-      this.shelfEnds.cancel(entry.id);
+      const subject = subjectsByEntryId.get(entry.id);
+      if (!subject || isSuperseded(entry, subject)) {
+        this.list.removeEntry(entry);
+        this.shelfEnds.cancel(entry.id);
+      } else if (isRelabeled(entry, subject)) {
+        this.list.putEntry({ ...entry, text: subject.text, priority: subject.priority });
+      }
     }
     this.delays.cancelAll();
     this.evaluateAll();

@@ -106,6 +106,11 @@ export class AlarmList {
     return true;
   }
 
+  putEntry(entry: AlarmEntry): void {
+    this.entriesById.set(entry.id, entry);
+    this.markChanged(entry);
+  }
+
   removeEntry(entry: AlarmEntry): void {
     this.entriesById.delete(entry.id);
     this.markChanged(entry);
@@ -125,11 +130,6 @@ export class AlarmList {
     const events = this.pendingEvents.splice(0);
     if (events.length > 0) this.events.emit(events);
     this.entries.set(entries);
-  }
-
-  private putEntry(entry: AlarmEntry): void {
-    this.entriesById.set(entry.id, entry);
-    this.markChanged(entry);
   }
 
   private markChanged({ id, isSimulated }: AlarmEntry): void {
