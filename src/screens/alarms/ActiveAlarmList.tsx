@@ -1,12 +1,13 @@
 // Every alarm that is not Normal, with the actions for all of them.
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
+import { useAppServices } from '../../hooks/useAppServices';
 import { useObservable } from '../../hooks/useObservable';
 import type { AlarmMonitor } from '../../runtime/alarms/alarmMonitor';
 import { needsAcknowledgement } from '../../runtime/alarms/alarmStateMachine';
@@ -14,6 +15,7 @@ import type { Annunciator } from '../../services/alarms/Annunciator';
 import { spacing } from '../../theme/tokens';
 import { ActiveAlarmCard } from './ActiveAlarmCard';
 import { AlarmMenu } from './AlarmMenu';
+import { guardAcknowledgements } from './guardAcknowledgements';
 
 /** A new alarm goes to the top, and must not arrive out of view. */
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -27,8 +29,10 @@ interface ActiveAlarmListProps {
 }
 
 export function ActiveAlarmList(props: ActiveAlarmListProps): ReactElement {
-  const { alarms, annunciator, hasDefinitions, findWidgetAction, onClose } = props;
+  const { annunciator, hasDefinitions, findWidgetAction, onClose } = props;
   const { t } = useTranslation();
+  const { clock } = useAppServices();
+  const alarms = useMemo(() => guardAcknowledgements(props.alarms, clock), [props.alarms, clock]);
   const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
   const entries = useObservable(alarms.entries);
   const isSounding = useObservable(annunciator.isSounding);

@@ -1,11 +1,10 @@
 // The actions for one alarm of a run: go to its widget, or shelve it for a chosen time.
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
+import { MenuSheet } from '../../components/MenuSheet';
 import type { AlarmEntry, AlarmMonitor } from '../../runtime/alarms/alarmMonitor';
 import { formatAlarmTitle } from '../../services/alarms/alarmTexts';
-
-const SHELVE_MINUTES = [5, 15, 60, 4 * 60, 8 * 60, 24 * 60];
+import { ShelveMenu } from './ShelveMenu';
 
 interface AlarmMenuProps {
   entry: AlarmEntry;
@@ -18,23 +17,11 @@ interface AlarmMenuProps {
 export function AlarmMenu({ entry, alarms, onShowWidget, onClose }: AlarmMenuProps): ReactElement {
   const { t } = useTranslation();
   const [isChoosingTime, setIsChoosingTime] = useState(false);
-  const title = formatAlarmTitle(entry, t);
 
-  if (isChoosingTime) {
-    const items = SHELVE_MINUTES.map<MenuItem>((minutes) => ({
-      icon: 'snooze',
-      title:
-        minutes < 60
-          ? t('alarms.active.minutes', { count: minutes })
-          : t('alarms.active.hours', { count: minutes / 60 }),
-      onPress: () => alarms.shelve(entry.id, minutes * 60_000),
-    }));
-    const question = t('alarms.active.shelveTitle');
-    return <MenuSheet title={question} subtitle={title} items={items} onClose={onClose} />;
-  }
+  if (isChoosingTime) return <ShelveMenu entry={entry} alarms={alarms} onClose={onClose} />;
   return (
     <MenuSheet
-      title={title}
+      title={formatAlarmTitle(entry, t)}
       subtitle={entry.tag?.name}
       onClose={onClose}
       items={[
