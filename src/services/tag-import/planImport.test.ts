@@ -210,6 +210,23 @@ describe('our own CSV', () => {
     ]);
   });
 
+  test.each([
+    ['keeps its name', 'Power', '40002'],
+    ['is renamed', 'Power1', '40001'],
+  ])('a row copied above one that %s does not take its tag', async (_case, name, address) => {
+    const original = buildTag({ name: 'Power', address: '40001', sourceName: 'map/Power' });
+    const rows = [
+      { ...original, name: 'Power2', address: '40011' },
+      { ...original, name, address },
+    ];
+    const csv = formatTagCsv(buildConnection({ tags: rows }));
+    const { tags } = await importAll({ 'tags.csv': csv }, buildConnection({ tags: [original] }));
+    expect(tags).toMatchObject([
+      { id: original.id, name, address },
+      { name: 'Power2', address: '40011' },
+    ]);
+  });
+
   test('keeps any text and any scale', async () => {
     const scaleArbitrary = fc
       .double({ noNaN: true, noDefaultInfinity: true })

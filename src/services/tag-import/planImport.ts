@@ -11,6 +11,7 @@ import {
   type ImportContent,
   type ImportEntry,
   type SkippedEntry,
+  type TagDraft,
   type TagEntry,
 } from './importModel';
 import type { ImportTask } from './ImportTask';
@@ -155,12 +156,28 @@ function indexImportedTags(
   return tagsByKey;
 }
 
-function findOwnTag({ tag }: TagEntry, unmatchedTags: ReadonlySet<Tag>): Tag | undefined {
-  const tags = [...unmatchedTags];
-  return (
-    tags.find(({ name }) => name.toLowerCase() === tag.name.toLowerCase()) ??
-    tags.find(({ sourceName }) => sourceName !== undefined && sourceName === tag.sourceName)
-  );
+/**
+ * Each rule sees all rows before the next one does: a row that was copied in a spreadsheet has the
+ * source name of its original, and must not take that tag, with its bindings, by standing above it.
+ */
+function matchOwnRows(rows: readonly ImportEntry[], connection: Connection): Map<TagEntry, Tag> {
+  const hasSameSource = (draft: TagDraft, { sourceName }: Tag): boolean =>
+    sourceName !== undefined && sourceName === draft.sourceName;
+  const rules: (typeof hasSameSource)[] = [
+    (draft, tag) => draft.name.toLowerCase() === tag.name.toLowerCase(),
+    (draft, tag) => hasSameSource(draft, tag) && isSameAddress(draft, tag, connection),
+    hasSameSource,
+  ];
+  const tagsByRow = new Map<TagEntry, Tag>();
+  const unmatchedTags = [...connection.tags];
+  for (const isMatch of rules) {
+    for (const row of rows) {
+      if (row.kind !== 'tag' || !row.isOwnExport || tagsByRow.has(row)) continue;
+      const index = unmatchedTags.findIndex((tag) => isMatch(row.tag, tag));
+      if (index >= 0) tagsByRow.set(row, unmatchedTags.splice(index, 1)[0]!);
+    }
+  }
+  return tagsByRow;
 }
 
 export async function planImport(
@@ -178,6 +195,7 @@ export async function planImport(
   const entriesByKey = new Map(rows.map((row) => [getEntryKey(row), row]));
   const fileBlocks = new Set([...new Set(rows.map(({ block }) => block))].map(normalizeBlock));
   const tagsByKey = indexImportedTags(connection, entriesByKey, fileBlocks);
+  const tagsByOwnRow = matchOwnRows(rows, connection);
   const unmatchedTags = new Set(connection.tags);
   const plan: ImportPlan = { newRows: [], updates: [], missingTags: [], skippedRows: [] };
 
@@ -185,7 +203,7 @@ export async function planImport(
     if (row.kind === 'skipped') return plan.skippedRows.push(row);
     if (row.kind === 'group') return plan.newRows.push(row);
     const matches = row.isOwnExport
-      ? [findOwnTag(row, unmatchedTags) ?? []].flat()
+      ? [tagsByOwnRow.get(row) ?? []].flat()
       : (tagsByKey.get(getEntryKey(row)) ?? []);
     const updateTag = row.isOwnExport ? updateFromOwnExport : updateFromVendorFile;
     for (const tag of matches) {
