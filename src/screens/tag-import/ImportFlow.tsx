@@ -54,6 +54,7 @@ export function ImportFlow({ projectId, connection }: ImportFlowProps): ReactEle
           files={step.files}
           initialOptions={step.options}
           progressBar={progressBar}
+          onEdit={flow.cancelTask}
           onSubmit={(options) => flow.showPreview({ files: step.files, options })}
         />
       )}

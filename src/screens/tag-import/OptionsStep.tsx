@@ -21,6 +21,8 @@ interface OptionsStepProps {
   initialOptions: ImportOptions;
   progressBar: ReactNode;
   onChangeEncoding(encoding: TextEncoding): void;
+  /** An answer has changed, so a preview that is under way no longer matches the screen. */
+  onEdit(): void;
   onSubmit(options: ImportOptions): void;
 }
 
@@ -29,6 +31,7 @@ export function OptionsStep({
   initialOptions,
   progressBar,
   onChangeEncoding,
+  onEdit,
   onSubmit,
 }: OptionsStepProps): ReactElement {
   const { t } = useTranslation();
@@ -42,8 +45,11 @@ export function OptionsStep({
     () => (table ? listTableQuestions(table, tableOptions, protocol) : []),
     [table, tableOptions, protocol],
   );
-  const updateOptions = (changes: Partial<ImportOptions>): void =>
+
+  function updateOptions(changes: Partial<ImportOptions>): void {
+    onEdit();
     setOptions({ ...options, ...changes });
+  }
 
   function setDbNumber(blockName: string, dbNumber: number | undefined): void {
     const dbNumbers = new Map(options.dbNumbers);
