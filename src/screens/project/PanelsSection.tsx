@@ -1,6 +1,6 @@
 // The panels of a project.
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -14,6 +14,7 @@ import { createUniqueName } from '../../domain/createUniqueName';
 import { upsertPanel } from '../../domain/documentEdits';
 import { findPanel, findStartPanel } from '../../domain/documentQueries';
 import type { Panel } from '../../domain/panel';
+import { useAppServices } from '../../hooks/useAppServices';
 import { useBlankPanel } from '../../hooks/useBlankPanel';
 import { useEditProject } from '../../hooks/useEditProject';
 import { useTierGuard } from '../../hooks/useTierGuard';
@@ -32,6 +33,7 @@ export function PanelsSection({ document }: SectionProps): ReactElement {
   const window = useWindowDimensions();
   const isTablet = Math.min(window.width, window.height) >= MIN_TABLET_SIDE;
   const navigation = useNavigation();
+  const { usage } = useAppServices().acceptance;
   const projectId = document.project.id;
   const editProject = useEditProject(projectId);
   const requestAccess = useTierGuard();
@@ -39,8 +41,12 @@ export function PanelsSection({ document }: SectionProps): ReactElement {
   const [menuPanelId, setMenuPanelId] = useState<string | null>(null);
   const [formPanel, setFormPanel] = useState<Panel | null>(null);
   const menuPanel = findPanel(document, menuPanelId);
-  // A sync can change the panel's widgets while the form is open.
   const storedPanel = findPanel(document, formPanel?.id ?? null);
+  // A revision waits for the form, whose older size would squeeze the widgets that it brings.
+  useEffect(
+    () => (formPanel ? usage.acquire(projectId) : undefined),
+    [formPanel, projectId, usage],
+  );
 
   async function startNewPanel(): Promise<void> {
     if (!(await requestAccess({ kind: 'createPanels', document }))) return;
