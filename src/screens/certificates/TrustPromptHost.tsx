@@ -12,10 +12,11 @@ import { useAppServices } from '../../hooks/useAppServices';
 import { useObservable } from '../../hooks/useObservable';
 import { CertificateFacts } from './CertificateFacts';
 import { Thumbprint } from './Thumbprint';
+import { TrustButton } from './TrustButton';
 
 export function TrustPromptHost(): ReactElement | null {
   const { t } = useTranslation();
-  const { feedback, security } = useAppServices();
+  const { security } = useAppServices();
   const prompt = useObservable(security.trustPrompts.current);
   useEffect(() => {
     if (prompt) Keyboard.dismiss();
@@ -36,15 +37,7 @@ export function TrustPromptHost(): ReactElement | null {
       footer={
         <ButtonRow>
           <Button variant="secondary" label={t('actions.cancel')} onPress={prompt.reject} />
-          <Button
-            variant={previousCertificate ? 'danger' : 'primary'}
-            label={t(
-              previousCertificate
-                ? 'certificates.prompt.trustChanged'
-                : 'certificates.prompt.trust',
-            )}
-            onPress={() => void prompt.trust().catch(feedback.showError)}
-          />
+          <TrustButton prompt={prompt} />
         </ButtonRow>
       }
     >
