@@ -2,9 +2,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
+import { useIsArmed } from '../../hooks/useIsArmed';
 import type { AlarmEntry, AlarmMonitor } from '../../runtime/alarms/alarmMonitor';
 import { formatAlarmTitle } from '../../services/alarms/alarmTexts';
-import { useIsArmed } from '../panel/run/useIsArmed';
 
 const SHELVE_MINUTES = [5, 15, 60, 4 * 60, 8 * 60, 24 * 60];
 

@@ -3,8 +3,8 @@ import { buildRunDocument, startTestSession } from '../../../test/createTestRunt
 import { createTestServices } from '../../../test/createTestServices';
 import { renderScreen } from '../../../test/renderScreen';
 import { alarmSchema } from '../../domain/alarm';
+import { DOUBLE_TAP_GUARD_MS } from '../../domain/doubleTapGuard';
 import { Annunciator } from '../../services/alarms/Annunciator';
-import { DOUBLE_TAP_GUARD_MS } from '../panel/run/ControlCommands';
 import { ActiveAlarmList } from './ActiveAlarmList';
 
 jest.mock('@shopify/flash-list', () => ({

@@ -1,8 +1,8 @@
 // Ignores the second half of a double tap in the alarm list. The first half reorders the list or
 // closes a menu, so the second would acknowledge an alarm that the operator has not read.
 import type { Clock } from '../../domain/clock';
+import { DOUBLE_TAP_GUARD_MS } from '../../domain/doubleTapGuard';
 import type { AlarmMonitor } from '../../runtime/alarms/alarmMonitor';
-import { DOUBLE_TAP_GUARD_MS } from '../panel/run/ControlCommands';
 
 export function guardAcknowledgements(alarms: AlarmMonitor, clock: Clock): AlarmMonitor {
   let lastActionAtMs = -Infinity;

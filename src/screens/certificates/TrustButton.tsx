@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components/Button';
 import { useAppServices } from '../../hooks/useAppServices';
+import { useIsArmed } from '../../hooks/useIsArmed';
 import type { TrustPrompt } from '../../services/security/TrustPrompts';
-import { useIsArmed } from '../panel/run/useIsArmed';
 
 interface TrustButtonProps extends Pick<ButtonProps, 'style'> {
   prompt: TrustPrompt;

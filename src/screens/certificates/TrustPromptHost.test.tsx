@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/createTestServices';
 import { renderScreen } from '../../../test/renderScreen';
-import { DOUBLE_TAP_GUARD_MS } from '../panel/run/ControlCommands';
+import { DOUBLE_TAP_GUARD_MS } from '../../domain/doubleTapGuard';
 import { TrustPromptHost } from './TrustPromptHost';
 
 test('a double tap on Trust does not trust the next server too', async () => {

@@ -5,10 +5,10 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Sheet } from '../../../components/Sheet';
+import { useIsArmed } from '../../../hooks/useIsArmed';
 import { getWidgetCaption } from '../../../widgets/widgetOperations';
 import type { Confirmation } from './ControlCommands';
 import { useFormatControlValue } from './useFormatControlValue';
-import { useIsArmed } from './useIsArmed';
 
 export function ConfirmWriteSheet({ confirmation }: { confirmation: Confirmation }): ReactElement {
   const { widget, tag, connection, value, clampedFrom, answer } = confirmation;

@@ -1,6 +1,7 @@
 // What operating a widget does, whether by touch or by screen reader: its guards, dialogs and writes.
 import type { Clock } from '../../../domain/clock';
 import type { TagEntry, TagIndex } from '../../../domain/documentQueries';
+import { DOUBLE_TAP_GUARD_MS } from '../../../domain/doubleTapGuard';
 import type { Point } from '../../../domain/geometry';
 import type { Message } from '../../../domain/message';
 import { createObservable } from '../../../domain/observable';
@@ -20,8 +21,6 @@ import type { Haptics } from '../../../services/devicePorts';
 import { getWidgetDefinition, type Widget } from '../../../widgets/definitions';
 import { getDataKind, type ControlAction } from '../../../widgets/widgetDefinition';
 import { requiresConfirmation, resolveControlAction } from '../../../widgets/widgetOperations';
-
-export const DOUBLE_TAP_GUARD_MS = 300;
 
 /** A widget and the tag that it writes to. */
 export interface Control extends TagEntry {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/fields/TextField';
 import { useFormatMessage } from '../../../hooks/useFormatMessage';
+import { useIsArmed } from '../../../hooks/useIsArmed';
 import { useEntryStatus, type EntrySheetProps } from './useEntryStatus';
-import { useIsArmed } from './useIsArmed';
 
 export function TextEntryForm({ entry, commands }: EntrySheetProps): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { startTestPanel } from '../../../../test/startTestPanel';
-import { DOUBLE_TAP_GUARD_MS } from './ControlCommands';
+import { DOUBLE_TAP_GUARD_MS } from '../../../domain/doubleTapGuard';
 import { ARM_DELAY_MS } from './startControlTouch';
 
 function createButton(buttonMode: string, tagId = 'motor') {

@@ -1,7 +1,7 @@
 // False just after a sheet has opened, so that the second half of a double tap cannot confirm it.
 import { useEffect, useState } from 'react';
-import { useAppServices } from '../../../hooks/useAppServices';
-import { DOUBLE_TAP_GUARD_MS } from './ControlCommands';
+import { DOUBLE_TAP_GUARD_MS } from '../domain/doubleTapGuard';
+import { useAppServices } from './useAppServices';
 
 export function useIsArmed(): boolean {
   const { clock } = useAppServices();
