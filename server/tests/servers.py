@@ -40,7 +40,9 @@ class Api:
 @asynccontextmanager
 async def run_api(settings):
     app = create_app(settings)
-    server = uvicorn.Server(uvicorn.Config(app, port=0, log_config=None))
+    # With the default of 5 s on both sides, uvicorn can close a connection that httpx just reused.
+    config = uvicorn.Config(app, port=0, log_config=None, timeout_keep_alive=WAIT_TIMEOUT_SECONDS)
+    server = uvicorn.Server(config)
     server.capture_signals = nullcontext
     task = asyncio.create_task(server.serve())
     await wait_until(lambda: server.started)
