@@ -11,5 +11,7 @@ config.resolver.blockList = [
 ];
 // expo-sqlite runs as WebAssembly in the preview.
 config.resolver.assetExts.push('wasm');
+// Compression takes a third of the time of an export, and the preview is never downloaded.
+config.transformer.minifierConfig.compress = false;
 
 module.exports = config;
